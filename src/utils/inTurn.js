@@ -1,0 +1,9 @@
+/** Makes a function that runs async tasks one at a time, in the order they are given. */
+export function createTurns() {
+  let last = Promise.resolve();
+  return (task) => {
+    const result = last.then(task);
+    last = Promise.allSettled([result]);
+    return result;
+  };
+}
