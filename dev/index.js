@@ -1,0 +1,6 @@
+/** The development entry: the app with the dev server's address and the stand-ins handed in. */
+import { start } from '../start';
+import { devServerUrl } from './devServerUrl';
+
+// Browser tests set the overrides before the page loads.
+start({ apiUrl: devServerUrl(), ...globalThis.hearthdayOverrides });

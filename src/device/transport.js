@@ -1,0 +1,4 @@
+export const transport = {
+  fetch: (url, init) => fetch(url, init),
+  openSocket: (url) => new WebSocket(url),
+};
