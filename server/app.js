@@ -7,10 +7,10 @@ import { sendClientError, sendError } from './http/errors.js';
 import { addGuards } from './http/guards.js';
 import { addHeaders } from './http/headers.js';
 import { addInputChecks } from './http/input.js';
-import { loggerOptions } from './http/logging.js';
 import { MAX_BODY_BYTES, RATES, SOCKET_TIMES } from './limits.js';
 import { createHub } from './live/hub.js';
 import { addSockets } from './live/sockets.js';
+import { loggerOptions } from './logging.js';
 import { Refusal } from './refusal.js';
 import { routes } from './routes/index.js';
 

@@ -7,6 +7,7 @@ const DAY = 24 * HOUR;
 
 export const MAX_BODY_BYTES = 512 * 1024;
 export const MAX_SOCKET_MESSAGE_BYTES = 4 * 1024;
+export const MAX_SOCKETS_PER_ACCOUNT = 250;
 export const MAX_WRONG_TRIES = 5;
 export const MAX_RECENT_CHANGES = 100;
 export const MAX_PULLED_CHANGES = 1_000;

@@ -1,6 +1,7 @@
 /** The production entry point. */
 import { buildServer } from './app.js';
-import { reasonOf, serve } from './serve.js';
+import { reasonOf } from './logging.js';
+import { serve } from './serve.js';
 import { createSmtpMailer } from './services/mailer.js';
 import { readSettings } from './settings.js';
 

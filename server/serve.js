@@ -20,6 +20,3 @@ export async function serve(app, { host, port }) {
     throw error;
   }
 }
-
-/** Why a start failed, in a line. A refused connection to `localhost` has a code but no message. */
-export const reasonOf = (error) => (error.message || error.code).split('\n')[0];

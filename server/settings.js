@@ -1,4 +1,5 @@
 /** The production server's settings. */
+import { isIP } from 'node:net';
 import * as v from 'valibot';
 
 const urlWith = (schemes, example) =>
@@ -15,6 +16,11 @@ const origin = v.pipe(
   v.transform((url) => new URL(url).origin),
 );
 
+const proxy = v.pipe(
+  v.string(),
+  v.check((range) => isIP(range.split('/')[0]) > 0, 'must list IP addresses or CIDR ranges'),
+);
+
 const port = v.pipe(
   v.string(),
   v.check((text) => /^\d+$/.test(text) && Number(text) <= 65_535, 'must be from 0 to 65535'),
@@ -29,7 +35,7 @@ const environmentSchema = v.object(
     PORT: v.optional(port, '4000'),
     HOST: v.optional(v.string(), '127.0.0.1'),
     ALLOWED_ORIGINS: v.optional(v.pipe(list, v.array(origin))),
-    TRUSTED_PROXY: v.optional(list),
+    TRUSTED_PROXY: v.optional(v.pipe(list, v.array(proxy))),
   },
   'is not set',
 );

@@ -1,6 +1,7 @@
 /** The development entry point: the real server, with the mail and push stand-ins handed in. */
 import { buildServer } from '../../server/app.js';
-import { reasonOf, serve } from '../../server/serve.js';
+import { reasonOf } from '../../server/logging.js';
+import { serve } from '../../server/serve.js';
 import { printingMailer } from './mailer.js';
 import { DATABASE_URL, ensureDevelopmentDatabase, postgresAdvice } from './postgres.js';
 import { createPushStandIn } from './push.js';

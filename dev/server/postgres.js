@@ -1,5 +1,6 @@
 /** The PostgreSQL server that development and tests use. */
 import pg from 'pg';
+import { reasonOf } from '../../server/logging.js';
 
 const NO_SUCH_DATABASE = '3D000';
 
@@ -42,5 +43,5 @@ export async function ensureDevelopmentDatabase() {
 
 /** One line on why PostgreSQL couldn't be used, and what to set. */
 export const postgresAdvice = (error) =>
-  `Can't use PostgreSQL (${error.message || error.code}). ` +
+  `Can't use PostgreSQL (${reasonOf(error)}). ` +
   'Start it, or set DATABASE_URL to postgres://user:password@host:5432/hearthday.';

@@ -3,8 +3,8 @@ import pg from 'pg';
 import { Refusal } from '../refusal.js';
 import { connectionOptions } from './connection.js';
 
-// SQLSTATE classes: lost connection, transaction state, rollback, no resources, shutdown or timeout.
-const PASSING_TROUBLE = /^(08|25|40|53|57)/;
+// The SQLSTATE classes for a database that is unreachable, read-only, closed, busy or stopping.
+const PASSING_TROUBLE = /^(08|25|28|3D|40|53|55|57|58)/;
 
 // A device gives an edit up after five 500s, so trouble that passes must be a 503.
 function rethrow(error) {

@@ -1,6 +1,7 @@
 /** Brings the schema up to date. */
 import { fileURLToPath } from 'node:url';
 import { runner } from 'node-pg-migrate';
+import { reasonOf } from '../logging.js';
 
 /** Applies the missing migrations. Servers that start together take turns. */
 export const migrate = (databaseUrl, log) =>
@@ -12,4 +13,6 @@ export const migrate = (databaseUrl, log) =>
     singleTransaction: true,
     advisoryLockMode: 'wait',
     logger: log,
+  }).catch((cause) => {
+    throw new Error(`the database could not be prepared (${reasonOf(cause)})`, { cause });
   });

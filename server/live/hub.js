@@ -1,4 +1,6 @@
 /** Passes what any server announces on to this server's sockets. */
+import { MAX_SOCKETS_PER_ACCOUNT } from '../limits.js';
+import { Refusal } from '../refusal.js';
 import { Subscription } from './subscription.js';
 
 export function createHub(app) {
@@ -9,6 +11,7 @@ export function createHub(app) {
     /** A socket hears events before its access is checked, so that none slips in between. */
     async subscribe(socket, member) {
       if (socket.readyState !== socket.OPEN) return;
+      if (byUser.get(member.userId).size >= MAX_SOCKETS_PER_ACCOUNT) throw new Refusal('slow_down');
       const subscription = new Subscription(app, socket, member);
       socket.on('close', byTimetable.add(member.timetableId, subscription));
       socket.on('close', byUser.add(member.userId, subscription));
@@ -33,7 +36,7 @@ export function createHub(app) {
 function createGroups() {
   const groups = new Map();
   return {
-    get: (key) => groups.get(key) ?? [],
+    get: (key) => groups.get(key) ?? new Set(),
     all: () => [...groups.values()].flatMap((group) => [...group]),
     add(key, item) {
       const group = groups.get(key) ?? new Set();

@@ -11,7 +11,8 @@ import { createTestDatabase } from './database.js';
  * @param {boolean} [options.unlimited] Raises every rate limit out of reach.
  * @param {boolean} [options.brokenPush] Hands in a push service that always fails.
  * @param {object} [options.socketTimes] Replaces some of the server's `SOCKET_TIMES`.
- * @param {boolean} [options.quiet] Hides the errors that the server logs.
+ * @param {string} [options.logLevel] Only errors are logged without it.
+ * @param {boolean} [options.quiet] Hides the server's log.
  */
 export async function startSharingServer(options) {
   const database = await createTestDatabase();
@@ -64,5 +65,5 @@ export async function startServerOn(database, options = {}) {
     await exited;
   }
 
-  return { url, pid: child.pid, database, query: database.query, codeFor, signUp, stop };
+  return { url, database, query: database.query, codeFor, signUp, stop };
 }

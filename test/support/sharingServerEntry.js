@@ -5,7 +5,7 @@ import { buildServer } from '../../server/app.js';
 import { RATES, SOCKET_TIMES } from '../../server/limits.js';
 import { serve } from '../../server/serve.js';
 
-const { unlimited, socketTimes, brokenPush } = JSON.parse(process.argv[2]);
+const { unlimited, socketTimes, brokenPush, logLevel = 'error' } = JSON.parse(process.argv[2]);
 
 const raisedRates = Object.fromEntries(
   Object.entries(RATES).map(([name, rate]) => [name, { ...rate, max: 1e9 }]),
@@ -26,7 +26,7 @@ const app = await buildServer({
   push: brokenPush ? { notifyMembers: () => Promise.reject(new Error('push is down')) } : push,
   allowedOrigins: true,
   trustedProxies: ['loopback'],
-  logLevel: 'error',
+  logLevel,
   rates: unlimited ? raisedRates : RATES,
   socketTimes: { ...SOCKET_TIMES, ...socketTimes },
 });
@@ -36,6 +36,8 @@ app.post('/test/latest-code', async ({ body: { email } }) => {
   if (!latestCodes.has(email)) await once(outbox, email, { signal: AbortSignal.timeout(10_000) });
   return { code: latestCodes.get(email) };
 });
+
+app.get('/test/peak-memory', () => ({ bytes: process.resourceUsage().maxRSS * 1024 }));
 
 process.send(await serve(app, { host: '127.0.0.1', port: 0 }));
 // Never outlive the test, and never be kept alive by it.

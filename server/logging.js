@@ -9,3 +9,6 @@ export const loggerOptions = (level) => ({
     err: ({ name, code, message, stack }) => ({ type: name, code, message, stack }),
   },
 });
+
+/** An error in one line. A refused connection to `localhost` has a code but no message. */
+export const reasonOf = (error) => (error.message || error.code).split('\n')[0];
