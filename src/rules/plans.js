@@ -3,7 +3,8 @@ import { timetablesOf } from './timetables';
 
 export const FREE_LIMIT = 30;
 
-const ITEM_KINDS = ['countdowns'];
+/** The kinds of an owner's own items. */
+export const ITEM_KINDS = ['countdowns', 'reminders', 'vehicles', 'gifts', 'routines', 'notes'];
 
 export const countsTowardsLimit = (kind) => kind === 'timetables' || ITEM_KINDS.includes(kind);
 

@@ -1,5 +1,5 @@
 /** Records that describe this device's use of the app. */
-import { instantSchema, orNull, timeSchema } from '@hearthday/protocol';
+import { idSchema, instantSchema, orNull, timeSchema } from '@hearthday/protocol';
 import * as v from 'valibot';
 import { daySchema, flagSchema, stampSchema } from './fields';
 
@@ -28,7 +28,11 @@ export const entitlements = {
   }),
 };
 
-/** The days on which an item's occurrences were checked off. `id` is the item's. */
+/** The `date` of an item's last few done occurrences, each checked `at`. `id` is the item's. */
 export const doneMarks = {
-  record: v.object({ id: v.string(), dates: v.array(daySchema), updatedAt: stampSchema }),
+  record: v.object({
+    id: idSchema,
+    marks: v.array(v.object({ date: daySchema, at: instantSchema })),
+    updatedAt: stampSchema,
+  }),
 };

@@ -22,13 +22,19 @@ export const localDateTimeSchema = v.pipe(
   ...onCalendar,
 );
 
-export const wholeNumber = (min, max) =>
+/** A form holds NaN for text that couldn't be read as a number. */
+export const numberBetween = (min, max) =>
   v.pipe(
     v.number(({ input }) => (Number.isNaN(input) ? 'badNumber' : 'required')),
-    v.integer('notWhole'),
     v.minValue(min, 'tooSmall'),
     v.maxValue(max, 'tooLarge'),
   );
+
+export const wholeNumber = (min, max) => v.pipe(numberBetween(min, max), v.integer('notWhole'));
+
+/** Text that may run over several lines, or be blank. */
+export const paragraphs = (max) =>
+  v.pipe(v.string('required'), v.trim(), v.maxCodePoints(max, 'tooLong'));
 
 export const weekdaysSchema = v.pipe(
   v.array(weekdaySchema),
@@ -59,8 +65,11 @@ const itemEntries = {
   deleted: flagSchema,
 };
 
-/** One declaration gives the schema of an item's form and that of its stored record. */
-export const itemSchemas = (entries, ...rules) => ({
+/** Like `itemSchemas`, for a record with `stored` fields that its form leaves alone. */
+export const itemSchemasWith = (stored, entries, ...rules) => ({
   form: v.pipe(v.object(entries), ...rules),
-  record: v.pipe(v.object({ ...itemEntries, ...entries }), ...rules),
+  record: v.pipe(v.object({ ...itemEntries, ...entries, ...stored }), ...rules),
 });
+
+/** One declaration gives the schema of an item's form and that of its stored record. */
+export const itemSchemas = (entries, ...rules) => itemSchemasWith({}, entries, ...rules);

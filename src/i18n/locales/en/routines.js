@@ -1,1 +1,3 @@
-export const routines = {};
+export const routines = {
+  dayOutOfReach: 'Only the last seven days can be changed.',
+};
