@@ -1,11 +1,11 @@
 import { settingsOf } from '../rules/settings';
+import { stampOf } from '../utils/stamp';
 
 export function createSettings({ records, clock }) {
   return {
     update: (fields) =>
-      records.change((household) => {
-        const updatedAt = new Date(clock.now()).toISOString();
-        return { put: { settings: [{ ...settingsOf(household), ...fields, updatedAt }] } };
-      }),
+      records.change((household) => ({
+        put: { settings: [{ ...settingsOf(household), ...fields, updatedAt: stampOf(clock) }] },
+      })),
   };
 }

@@ -1,0 +1,20 @@
+/** Saving routines and checking off their days. */
+import { checkableDays, withCheck, withWeekdays } from '../rules/routines';
+import { Refusal } from '../utils/refusal';
+
+export function createRoutines({ items, time }) {
+  return {
+    /** Adds a routine when `id` is absent. */
+    save: (id, { name, weekdays }) =>
+      id
+        ? items.revise('routines', id, (routine) => ({ ...withWeekdays(routine, weekdays), name }))
+        : items.add('routines', { name, weekdays }),
+
+    async setChecked(id, day, checked) {
+      if (!checkableDays(time.getState().today).includes(day)) {
+        throw new Refusal('routines.dayOutOfReach');
+      }
+      await items.revise('routines', id, (routine) => withCheck(routine, day, checked));
+    },
+  };
+}
