@@ -46,6 +46,9 @@ export const formatWeekday = (weekday, width = 'short') =>
 export const formatTime = (time) =>
   clockFormatter('time', { minute: '2-digit' }).format(timeAsUtcDate(time));
 
+/** A time without its AM or PM, for where its place on the timetable tells which. */
+export const formatBareTime = (time) => formatTime(time).replace(/^\P{Nd}+|\P{Nd}+$/gu, '');
+
 /** The hour alone, as on the timetable's axis. */
 export const formatHour = (time) => clockFormatter('hour').format(timeAsUtcDate(time));
 

@@ -4,6 +4,7 @@ export const common = {
   back: 'Back',
   cancel: 'Cancel',
   clear: 'Clear {{label}}',
+  clearSearch: 'Clear search',
   delete: 'Delete',
   dismiss: 'Dismiss',
   done: 'Done',

@@ -8,8 +8,7 @@ export const countdowns = {
   empty: 'Add a birthday, a trip or the first day of school, and watch it come closer.',
   next: 'Next up',
   nothingAhead: 'Nothing coming up',
-  nothingAheadHint: 'Every countdown is in the past.',
-  sameDay: '{{title}} and {{count}} more',
+  nextWithOthers: 'Next up, with {{count}} more that day',
   label: { today: 'D-Day', ahead: 'D-{{days}}', past: 'D+{{days}}' },
   spoken: {
     today: 'today',
@@ -56,5 +55,7 @@ export const countdowns = {
     7: '1 week before',
     custom: 'Custom',
   },
-  previewEmpty: 'Choose a date to see the count.',
+  preview: 'Preview',
+  previewEmpty: 'Choose a date',
+  untitled: 'Your countdown',
 };

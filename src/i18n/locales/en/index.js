@@ -9,6 +9,7 @@ export { more } from './more';
 export { notes } from './notes';
 export { notifications } from './notifications';
 export { onboarding } from './onboarding';
+export { permission } from './permission';
 export { plan } from './plan';
 export { reminders } from './reminders';
 export { routines } from './routines';

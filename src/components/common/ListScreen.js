@@ -1,0 +1,82 @@
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { styled, useTheme } from 'styled-components/native';
+import { space } from '../../theme/tokens';
+import AddButton from './AddButton';
+import Column from './Column';
+import { contentStyle } from './contentStyle';
+import EmptyState from './EmptyState';
+import Screen from './Screen';
+
+const Header = styled(Column)`
+  padding-bottom: ${space('md')};
+`;
+
+const Gap = styled.View`
+  height: ${space('sm')};
+`;
+
+const Separator = () => <Gap />;
+
+const idOf = (entry) => entry.id;
+
+/**
+ * A `Screen` with a virtualised list of `entries`. `add` is `{label, onPress}` and `empty` holds
+ * an `EmptyState`'s props. With `filtered`, an empty list means that nothing matched.
+ */
+export default function ListScreen({
+  entries,
+  renderItem,
+  keyOf = idOf,
+  columns = 1,
+  header,
+  footer,
+  add,
+  empty,
+  filtered,
+  ...screen
+}) {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const blank = entries.length === 0 && !filtered;
+
+  const placeholder = blank ? (
+    <EmptyState action={add && { icon: 'add', ...add }} {...empty} />
+  ) : (
+    <EmptyState
+      icon="search"
+      tint="stone"
+      title={t('common.noMatchTitle')}
+      message={t('common.noMatch')}
+    />
+  );
+
+  return (
+    <Screen {...screen}>
+      <Column $grow>
+        <FlatList
+          key={columns}
+          data={entries}
+          renderItem={renderItem}
+          keyExtractor={keyOf}
+          numColumns={columns}
+          columnWrapperStyle={columns > 1 ? { gap: theme.space.sm } : undefined}
+          initialNumToRender={8}
+          windowSize={5}
+          strictMode
+          keyboardShouldPersistTaps="handled"
+          ItemSeparatorComponent={Separator}
+          ListHeaderComponent={header ? <Header $gap="sm">{header}</Header> : null}
+          ListFooterComponent={footer}
+          ListEmptyComponent={placeholder}
+          contentContainerStyle={{
+            ...contentStyle(theme),
+            flexGrow: 1,
+            paddingBottom: blank ? theme.space.lg : theme.size.addButton + theme.space.xxl,
+          }}
+        />
+        {add && !blank && <AddButton {...add} />}
+      </Column>
+    </Screen>
+  );
+}
