@@ -8,6 +8,7 @@ import { readLocale } from './src/device/locale';
 import { ServicesContext } from './src/hooks/useServices';
 import { setFormatLocale } from './src/i18n/format';
 import { createServices } from './src/services';
+import { keepWidgetCurrent, registerWidget } from './src/widget';
 
 // A browser loads each route when it is opened. `asyncRoutes` in app.json tells the router so.
 const routes = require.context(
@@ -17,20 +18,23 @@ const routes = require.context(
   process.env.EXPO_OS === 'web' ? 'lazy' : 'sync',
 );
 
-function startServices(handed) {
-  const services = createServices({ ...device, ...handed });
+function startServices(parts) {
+  const services = createServices(parts);
   services.start();
+  keepWidgetCurrent({ ...services, ...parts });
   return services;
 }
 
 /** Runs the app with what the entry point hands in: `apiUrl`, `billing` and `push`, all optional. */
 export function start(handed) {
+  const parts = { ...device, ...handed };
   setFormatLocale(readLocale());
+  registerWidget(parts);
 
   let services;
   registerRootComponent(function Root() {
     // Not sooner: Android also runs the entry, with no screen, to draw the widget.
-    services ??= startServices(handed);
+    services ??= startServices(parts);
     return (
       <ServicesContext value={services}>
         <ExpoRoot context={routes} />
