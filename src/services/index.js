@@ -2,6 +2,7 @@ import { createNoticeStore } from '../store/notices';
 import { createRecordStore } from '../store/records';
 import { createTimeStore } from '../store/time';
 import { createAgenda } from './agenda';
+import { createBackup } from './backup';
 import { createCar } from './car';
 import { createItems } from './items';
 import { createNotes } from './notes';
@@ -23,6 +24,7 @@ const SERVICES = {
   notes: createNotes,
   agenda: createAgenda,
   notifications: createNotifications,
+  backup: createBackup,
 };
 
 /**

@@ -1,13 +1,8 @@
 /** Adding, changing and deleting any kind of item. */
+import { DEPENDANTS } from '../rules/dependants';
 import { countsTowardsLimit } from '../rules/plans';
 import { Refusal } from '../utils/refusal';
 import { stampOf } from '../utils/stamp';
-
-/** The kind of record that belongs to an item, and its field that names the item. */
-export const DEPENDANTS = {
-  vehicles: { kind: 'serviceItems', field: 'vehicleId' },
-  timetables: { kind: 'slots', field: 'timetableId' },
-};
 
 /** The record with that id. Refuses if it has been deleted meanwhile. */
 export function existing(household, kind, id) {

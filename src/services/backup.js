@@ -1,0 +1,104 @@
+/** Exporting, restoring and deleting everything. */
+import { t } from '../i18n/index';
+import { MAX_BACKUP_BYTES, readBackup, writeBackup } from '../rules/backup/format';
+import { mergeBackup, restoredCount } from '../rules/backup/merge';
+import { Cancelled, Refusal } from '../utils/refusal';
+import { stampOf } from '../utils/stamp';
+
+// The quotes, colon and comma around each photo in the file.
+const PHOTO_PUNCTUATION = 6;
+
+const photoNamesOf = (notes) => [...new Set(notes.flatMap((note) => note.photoPath ?? []))];
+
+export function createBackup(handed) {
+  const { records, time, notices, plan, notes, notifications, account } = handed;
+  const { files, photos, clock } = handed;
+
+  function loadedHousehold() {
+    const household = records.getState();
+    if (household.status !== 'ready') throw new Refusal('storage.readFailed');
+    return household;
+  }
+
+  const share = (name, text) =>
+    files.share(`hearthday-${name}-${time.getState().today}.json`, text);
+
+  /** Those of the photos that are still there, by name; or null if they take more than `room`. */
+  async function readPhotos(names, room) {
+    const found = {};
+    let bytes = 0;
+    for (const name of names) {
+      const base64 = await photos.readBase64(name);
+      if (base64 === null) continue;
+      bytes += name.length + base64.length + PHOTO_PUNCTUATION;
+      if (bytes > room) return null;
+      found[name] = base64;
+    }
+    return found;
+  }
+
+  /** A file too large to restore is never written: the user may leave the photos out instead. */
+  async function exportAll() {
+    const household = loadedHousehold();
+    const withoutPhotos = writeBackup(household, {}, stampOf(clock));
+    const room = MAX_BACKUP_BYTES - new TextEncoder().encode(withoutPhotos).length;
+    if (room < 0) throw new Refusal('backup.tooLarge');
+
+    const names = photoNamesOf(household.notes);
+    const found = await readPhotos(names, room);
+    if (!found && !(await notices.ask(t('backup.leaveOutPhotos', { returnObjects: true })))) {
+      throw new Cancelled();
+    }
+    const hasPhotos = found && names.length > 0;
+    await share(
+      'backup',
+      hasPhotos ? writeBackup(household, found, stampOf(clock)) : withoutPhotos,
+    );
+  }
+
+  /** Lets the user pick a backup and merges it in. Resolves to the number of records restored. */
+  async function restore() {
+    const file = await files.pick();
+    if (!file) throw new Cancelled();
+    if (file.size > MAX_BACKUP_BYTES) throw new Refusal('backup.tooLarge');
+    const backup = readBackup(await file.text());
+
+    const incoming = photoNamesOf(backup.notes).filter((name) => backup.photos[name]);
+    let put;
+    await notes.tidyingPhotos([...photoNamesOf(loadedHousehold().notes), ...incoming], async () => {
+      // Photos go first, so that no stored note ever lacks its own.
+      await writePhotos(incoming, backup.photos);
+      await records.change((household) => {
+        put = mergeBackup(household, backup);
+        return { put };
+      });
+    });
+    return restoredCount(put);
+  }
+
+  async function writePhotos(names, contents) {
+    try {
+      for (const name of names) await photos.writeBase64(name, contents[name]);
+    } catch (cause) {
+      throw new Refusal('storage.writeFailed', { cause });
+    }
+  }
+
+  /** The server goes first: if it refuses, the device is untouched and `deviceOnly` is the way on. */
+  async function eraseEverything({ deviceOnly = false } = {}) {
+    await (deviceOnly ? account.forget() : account.eraseCloudData());
+    await records.erase();
+    await Promise.all([photos.clear(), notifications.replan()]);
+    // A subscription belongs to the store's account, so it outlives the records.
+    plan.refresh();
+  }
+
+  return {
+    exportAll,
+    restore,
+    /** Shares the raw text of the records that were set aside, so that nothing is trapped. */
+    exportUnreadable: async () =>
+      share('unreadable', JSON.stringify(loadedHousehold().unreadable, null, 2)),
+    eraseEverything,
+  };
+}
