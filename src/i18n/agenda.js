@@ -12,10 +12,12 @@ function pickupLabel({ pickupTime, pickupBy: name }) {
 }
 
 const WORDS = {
-  reminder: ({ item, date, time, overdue }) => ({
+  reminder: ({ item, date, time, overdue, done }) => ({
     title: item.title,
     detail: joinParts(
-      overdue ? t('agenda.overdueSince', { date: formatDay(date, 'near') }) : formatTime(time),
+      overdue
+        ? t(done ? 'agenda.wasDue' : 'agenda.overdueSince', { date: formatDay(date, 'near') })
+        : formatTime(time),
       item.category !== 'other' && t(`reminders.categories.${item.category}`),
     ),
   }),

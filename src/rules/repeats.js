@@ -11,6 +11,7 @@ import {
   weekdayOf,
   yearOf,
 } from '../utils/days';
+import { earliest } from '../utils/order';
 
 /** `monthDay` in the month that is `shift` months from that of `day`. */
 function inMonth(day, shift, monthDay) {
@@ -80,7 +81,7 @@ export function occurrenceFrom(reminder, day) {
 
 /** The day of the last occurrence on or before `day`, or null. */
 export function occurrenceUntil(reminder, day) {
-  const last = reminder.endDate ?? LAST_DAY;
-  const match = MATCHES[reminder.repeat].until(reminder, day < last ? day : last);
-  return match <= day && match >= dayPart(reminder.start) ? match : null;
+  const last = earliest(day, reminder.endDate);
+  const match = MATCHES[reminder.repeat].until(reminder, last);
+  return match <= last && match >= dayPart(reminder.start) ? match : null;
 }

@@ -51,11 +51,22 @@ export function createCar({ records, items, time, notices, clock }) {
       ? afterReading(household, vehicle, reading, field)
       : { doneMarks: [] };
 
+  function storingItem(household, item) {
+    refuseFuture(item.lastDate, 'lastDate');
+    const vehicle = existing(household, 'vehicles', item.vehicleId);
+    const last = { date: item.lastDate, km: item.lastKm };
+    const put = afterServiceAt(household, vehicle, last, 'lastKm');
+    return { put: { ...put, serviceItems: [stamped(item)] } };
+  }
+
   return {
     addVehicle({ name, odometerKm }) {
       const odometerHistory = [{ date: today(), km: odometerKm }];
       return items.add('vehicles', { name, odometerKm, odometerHistory });
     },
+
+    /** Once a vehicle exists, its odometer changes through readings only. */
+    renameVehicle: (id, { name }) => items.update('vehicles', id, { name }),
 
     recordReading: (vehicleId, reading) =>
       records.change((household) => {
@@ -66,16 +77,13 @@ export function createCar({ records, items, time, notices, clock }) {
 
     removeLatestReading: (vehicleId) => items.revise('vehicles', vehicleId, withoutLatestReading),
 
-    /** Adds a service item when `id` is absent. */
-    saveServiceItem: (vehicleId, id, fields) =>
-      records.change((household) => {
-        refuseFuture(fields.lastDate, 'lastDate');
-        const vehicle = existing(household, 'vehicles', vehicleId);
-        const item = id ? existing(household, 'serviceItems', id) : items.draft({ vehicleId });
-        const last = { date: fields.lastDate, km: fields.lastKm };
-        const put = afterServiceAt(household, vehicle, last, 'lastKm');
-        return { put: { ...put, serviceItems: [stamped({ ...item, ...fields })] } };
-      }),
+    addServiceItem: (vehicleId, fields) =>
+      records.change((household) => storingItem(household, items.draft({ ...fields, vehicleId }))),
+
+    updateServiceItem: (id, fields) =>
+      records.change((household) =>
+        storingItem(household, { ...existing(household, 'serviceItems', id), ...fields }),
+      ),
 
     async logService({ serviceItemId, ...log }) {
       await records.change((household) => {

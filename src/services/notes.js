@@ -17,9 +17,11 @@ export function createNotes({ records, items, plan, photos }) {
     }
   }
 
-  async function keepPhoto(pickedUri) {
+  /** The note form's values as a record's fields. */
+  async function withPhotoKept({ pickedUri, ...fields }) {
+    if (!pickedUri) return fields;
     try {
-      return await photos.keep(pickedUri);
+      return { ...fields, photoPath: await photos.keep(pickedUri) };
     } catch (cause) {
       throw new Refusal('notes.photoFailed', { cause });
     }
@@ -29,13 +31,16 @@ export function createNotes({ records, items, plan, photos }) {
     tidyingPhotos,
     photoUri: (name) => photos.uriOf(name),
 
-    /** Takes the values of the note form, and adds a note when `id` is absent. */
-    async save(id, { pickedUri, ...fields }) {
-      if (!id) await plan.makeRoom();
-      const note = pickedUri ? { ...fields, photoPath: await keepPhoto(pickedUri) } : fields;
-      return tidyingPhotos([photoOf(id), note.photoPath], () =>
-        id ? items.update('notes', id, note) : items.add('notes', note),
-      );
+    async add(values) {
+      // Before the photo is kept, or quitting at the paywall would leave its file behind.
+      await plan.makeRoom();
+      const note = await withPhotoKept(values);
+      return tidyingPhotos([note.photoPath], () => items.add('notes', note));
+    },
+
+    async update(id, values) {
+      const note = await withPhotoKept(values);
+      await tidyingPhotos([photoOf(id), note.photoPath], () => items.update('notes', id, note));
     },
 
     remove: (id) => tidyingPhotos([photoOf(id)], () => items.remove('notes', id)),

@@ -1,14 +1,11 @@
-/** Saving routines and checking off their days. */
+/** Editing routines and checking off their days. */
 import { checkableDays, withCheck, withWeekdays } from '../rules/routines';
 import { Refusal } from '../utils/refusal';
 
 export function createRoutines({ items, time }) {
   return {
-    /** Adds a routine when `id` is absent. */
-    save: (id, { name, weekdays }) =>
-      id
-        ? items.revise('routines', id, (routine) => ({ ...withWeekdays(routine, weekdays), name }))
-        : items.add('routines', { name, weekdays }),
+    update: (id, { name, weekdays }) =>
+      items.revise('routines', id, (routine) => ({ ...withWeekdays(routine, weekdays), name })),
 
     async setChecked(id, day, checked) {
       if (!checkableDays(time.getState().today).includes(day)) {

@@ -17,9 +17,6 @@ export const serviceLogForm = v.object({
   ...readingForm.entries,
 });
 
-/** Once a vehicle exists, its odometer changes through readings only. */
-export const vehicleNameForm = v.object({ name: nameSchema });
-
 const historySchema = v.pipe(
   v.array(readingForm),
   v.sortItems((a, b) => ascending(a.date, b.date)),

@@ -1,5 +1,6 @@
 export const agenda = {
   overdueSince: 'Overdue since {{date}}',
+  wasDue: 'Was due {{date}}',
   routine: 'Routine',
   note: 'Note',
   updateOdometer: 'Update the odometer',
