@@ -17,7 +17,7 @@ const remind = (title, start, more) => app.items.add('reminders', { title, start
 async function addOverdueOil() {
   const vehicleId = await app.car.addVehicle({ name: 'Golf', odometerKm: 50_000 });
   const oil = { name: 'Oil', intervalKm: 10_000, lastDate: '2027-01-01', lastKm: 40_000 };
-  await app.car.saveServiceItem(vehicleId, null, oil);
+  await app.car.addServiceItem(vehicleId, oil);
   return app.household().serviceItems[0].id;
 }
 
@@ -29,10 +29,10 @@ async function addOneOfEach() {
   const birthday = { title: 'Mia', date: '2020-06-14', repeatYearly: true, category: 'birthday' };
   await app.items.add('countdowns', birthday);
   await app.items.add('countdowns', { title: 'Trip', date: '2027-06-15' });
-  await app.routines.save(null, { name: 'Stretch', weekdays: [1] });
-  await app.routines.save(null, { name: 'Swim', weekdays: [2] });
-  await app.notes.save(null, { text: 'Call school\nabout lunch', reminderAt: '2027-06-14T12:00' });
-  await app.notes.save(null, { text: 'Later', reminderAt: '2027-06-15T12:00' });
+  await app.items.add('routines', { name: 'Stretch', weekdays: [1] });
+  await app.items.add('routines', { name: 'Swim', weekdays: [2] });
+  await app.notes.add({ text: 'Call school\nabout lunch', reminderAt: '2027-06-14T12:00' });
+  await app.notes.add({ text: 'Later', reminderAt: '2027-06-15T12:00' });
   const timetableId = await app.items.add('timetables', { name: 'Mia' });
   const slot = { timetableId, kind: 'lesson', start: '10:00', end: '11:00', place: 'Room 4' };
   await app.items.add('slots', {
@@ -128,7 +128,7 @@ test('a logged service stays checked for the day, and unchecking takes it back',
 
 test('"Make list" copies the unchecked rows into a checklist note', async () => {
   for (const name of ['Read', 'Stretch', 'Tidy', 'Walk']) {
-    await app.routines.save(null, { name, weekdays: [1] });
+    await app.items.add('routines', { name, weekdays: [1] });
   }
   await app.agenda.setDone(rows()[1], true);
   const id = await app.agenda.makeList();
