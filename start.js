@@ -3,20 +3,13 @@ import '@expo/metro-runtime';
 import './src/device/pluralRules';
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
+import { routes } from './routes';
 import { device } from './src/device';
 import { readLocale } from './src/device/locale';
 import { ServicesContext } from './src/hooks/useServices';
 import { setFormatLocale } from './src/i18n/format';
 import { createServices } from './src/services';
 import { keepWidgetCurrent, registerWidget } from './src/widget';
-
-// A browser loads each route when it is opened. `asyncRoutes` in app.json tells the router so.
-const routes = require.context(
-  './app',
-  true,
-  /\.js$/,
-  process.env.EXPO_OS === 'web' ? 'lazy' : 'sync',
-);
 
 function startServices(parts) {
   const services = createServices(parts);
