@@ -6,38 +6,47 @@ import { useAction } from './useAction';
 import { useGoBack } from './useGoBack';
 import { useLeaveGuard } from './useLeaveGuard';
 
-const differs = (a, b) => JSON.stringify(a ?? '') !== JSON.stringify(b ?? '');
+const isSameValue = (a, b) => JSON.stringify(a ?? '') === JSON.stringify(b ?? '');
 
 /**
- * A form's draft, errors and saving. `save(values, changed)` gets what `schema` makes of the
- * draft, and the names of the fields that the user changed. Once it or `remove` succeeds the form
- * goes back (to `parent`, if opened by a link) or calls `onSaved(result)`. A failure keeps the
- * draft.
+ * Manages a form's values, errors and submission. `save(output)` receives the values as parsed by
+ * `schema`. After it succeeds the form calls `onSaved(result)`, and after `remove` succeeds,
+ * `onRemoved()`. Both default to navigating back (to `parent` if the history is empty). A failure
+ * keeps the values.
  */
-export function useForm({ schema, initial, save, remove, parent, onSaved, guarded = true }) {
+export function useForm({
+  schema,
+  initial,
+  save,
+  remove,
+  parent,
+  onSaved,
+  onRemoved,
+  guarded = true,
+}) {
   const goBack = useGoBack(parent);
-  const [untouched] = useState(initial);
-  const [values, setValues] = useState(untouched);
+  const [initialValues] = useState(initial);
+  const [values, setValues] = useState(initialValues);
   const [errors, setErrors] = useState({});
   const [failure, setFailure] = useState(null);
-  const [outcome, setOutcome] = useState(null);
-  const [inputs] = useState(() => new Map());
-  const finished = useRef(false);
+  const [completion, setCompletion] = useState(null);
+  const [inputsByName] = useState(() => new Map());
+  const isCompleted = useRef(false);
 
-  const changed = Object.keys(values).filter((name) => differs(values[name], untouched[name]));
-  useLeaveGuard(guarded && changed.length > 0 && !outcome);
-
-  // In an effect, so that the guard is down by the time the screen is left.
-  const leave = useEffectEvent(() =>
-    outcome.saved && onSaved ? onSaved(outcome.result) : goBack(),
+  const isDirty = Object.keys(values).some(
+    (name) => !isSameValue(values[name], initialValues[name]),
   );
-  useEffect(() => {
-    if (outcome) leave();
-  }, [outcome]);
+  useLeaveGuard(guarded && isDirty && !completion);
 
-  function showErrors(found) {
-    setErrors(found);
-    inputs.get(Object.keys(found)[0])?.focus();
+  // Navigation runs in an effect so that the leave guard is already disabled.
+  const navigateAway = useEffectEvent(({ onSuccess = goBack, result }) => onSuccess(result));
+  useEffect(() => {
+    if (completion) navigateAway(completion);
+  }, [completion]);
+
+  function showErrors(errorsByName) {
+    setErrors(errorsByName);
+    inputsByName.get(Object.keys(errorsByName)[0])?.focus();
   }
 
   function showFailure(error) {
@@ -48,43 +57,41 @@ export function useForm({ schema, initial, save, remove, parent, onSaved, guarde
     else setFailure(wordError(error));
   }
 
-  const [finishWith, busy] = useAction(async (work, saved) => {
-    if (finished.current) return;
+  const [completeForm, busy] = useAction(async (runMutation, onSuccess) => {
+    if (isCompleted.current) return;
     setFailure(null);
-    const result = await work();
-    finished.current = true;
-    setOutcome({ saved, result });
+    const result = await runMutation();
+    isCompleted.current = true;
+    setCompletion({ onSuccess, result });
   }, showFailure);
 
-  function submit() {
+  function submitForm() {
     const { success, output, issues } = v.safeParse(schema, values, { abortPipeEarly: true });
-    if (success) return finishWith(() => save(output, changed), true);
+    if (success) return completeForm(() => save(output), onSaved);
     showErrors(Object.fromEntries(issues.map((issue) => [issue.path[0].key, wordIssue(issue)])));
   }
 
-  function set(fields) {
-    setValues((draft) => ({ ...draft, ...fields }));
-    setErrors((shown) =>
-      Object.fromEntries(Object.entries(shown).filter(([name]) => !(name in fields))),
+  function setFields(fields) {
+    setValues((currentValues) => ({ ...currentValues, ...fields }));
+    setErrors((currentErrors) =>
+      Object.fromEntries(Object.entries(currentErrors).filter(([name]) => !(name in fields))),
     );
   }
 
   return {
     values,
-    errors,
-    changed,
     failure,
     busy,
     parent,
-    set,
-    submit,
-    remove: remove && (() => finishWith(remove, false)),
-    /** The props that tie a field component to `name`. */
+    set: setFields,
+    submit: submitForm,
+    remove: remove && (() => completeForm(remove, onRemoved)),
+    /** Returns the props that bind a field component to the value `name`. */
     field: (name) => ({
       value: values[name],
       error: errors[name],
-      onChange: (value) => set({ [name]: value }),
-      inputRef: (input) => void inputs.set(name, input),
+      onChange: (value) => setFields({ [name]: value }),
+      inputRef: (input) => void inputsByName.set(name, input),
     }),
   };
 }

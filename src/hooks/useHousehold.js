@@ -9,3 +9,6 @@ export const useHousehold = (select) => useStore(useServices().records, select);
 export const useRecords = (kind) => useHousehold((household) => household[kind]);
 
 export const useSettings = () => useHousehold(settingsOf);
+
+/** Returns the record of `kind` with `id`, or undefined. */
+export const useRecord = (kind, id) => useRecords(kind).find((record) => record.id === id);

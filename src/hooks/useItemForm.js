@@ -5,10 +5,11 @@ import { useForm } from './useForm';
 import { useServices } from './useServices';
 
 /**
- * The form that edits the `item` of `kind` named by the route's `?id=`, or adds one starting from
- * `blank`. A module with rules of its own hands in `service`: `{add, update, remove}`.
+ * `useForm` for the record of `kind` whose id is the route's `id` parameter, or for a new record
+ * with the values `blank`. `service` overrides any of `{add, update, remove}`. `onAdded(id)`
+ * replaces the back navigation after a new record is saved.
  */
-export function useItemForm({ kind, blank, service, ...options }) {
+export function useItemForm({ kind, blank, service, onAdded, ...options }) {
   const { records, items } = useServices();
   const { id } = useLocalSearchParams();
   const [item] = useState(() => records.getState()[kind].find((record) => record.id === id));
@@ -25,6 +26,7 @@ export function useItemForm({ kind, blank, service, ...options }) {
     initial: { ...blank, ...item },
     save: (fields) => (item ? update(id, fields) : add(fields)),
     remove: item && (() => remove(id)),
+    onSaved: item ? undefined : onAdded,
     ...options,
   });
 

@@ -5,11 +5,7 @@ import { formatDay, formatTime } from './format';
 import { t } from './index';
 import { noteTitle } from './notes';
 import { joinParts } from './parts';
-
-function pickupLabel({ pickupTime, pickupBy: name }) {
-  if (!pickupTime) return name ? t('agenda.pickupBy', { name }) : null;
-  return t(name ? 'agenda.pickupAtBy' : 'agenda.pickupAt', { time: formatTime(pickupTime), name });
-}
+import { formatPickup, formatTimeRange } from './slots';
 
 const WORDS = {
   reminder: ({ item, date, time, overdue, done }) => ({
@@ -40,12 +36,8 @@ const WORDS = {
   }),
   slot: ({ item, timetable }) => ({
     title: item.subject,
-    detail: joinParts(
-      timetable.name,
-      `${formatTime(item.start)}–${formatTime(item.end)}`,
-      item.place,
-    ),
-    pickup: pickupLabel(item),
+    detail: joinParts(timetable.name, formatTimeRange(item), item.place),
+    pickup: formatPickup(item),
   }),
 };
 

@@ -13,3 +13,18 @@ export function dueLabel({ overdue, date }) {
   if (overdue) return t('car.overdue');
   return date ? t('car.dueOn', { date: formatDay(date, 'plain') }) : t('car.noDueDate');
 }
+
+/** Formats a service item's intervals: "Every 10,000 km / 12 months". */
+export function formatServiceInterval({ intervalKm, intervalMonths }) {
+  const intervals = [
+    intervalKm && formatKm(intervalKm),
+    intervalMonths && t('car.item.months', { count: intervalMonths }),
+  ];
+  return t('car.item.interval', { interval: intervals.filter(Boolean).join(' / ') });
+}
+
+/** Formats a `paceOf` result: "about 33 km a day". */
+export function formatDailyDistance({ km, days, assumed }) {
+  const distance = formatKm(Math.round(km / days));
+  return t(assumed ? 'car.assumedDailyDistance' : 'car.dailyDistance', { distance });
+}

@@ -44,3 +44,9 @@ export const totalsByPerson = (allGifts) =>
       received: totalsOf(gifts, 'received'),
     }))
     .sort((a, b) => compareText(a.person, b.person));
+
+/** Returns the `gifts` that match `direction` and `occasion`. A null filter matches every gift. */
+export const filterGifts = (gifts, { direction, occasion }) =>
+  gifts
+    .filter((gift) => direction === null || gift.direction === direction)
+    .filter((gift) => occasion === null || gift.occasion === occasion);

@@ -66,3 +66,7 @@ export const dayPart = (dateTime) => dateTime.slice(0, 10);
 
 /** The time of a local datetime. */
 export const timePart = (dateTime) => dateTime.slice(11, 16);
+
+/** Returns the first local datetime after `dateTime` whose minutes are 00. */
+export const getNextFullHour = (dateTime) =>
+  dayjs.utc(dateTime).add(1, 'hour').format('YYYY-MM-DDTHH:00');

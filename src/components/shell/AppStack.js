@@ -3,11 +3,12 @@ import { useEffect } from 'react';
 import { useTheme } from 'styled-components/native';
 import { KeyboardProvider } from '../../device/keyboard';
 import { useServices } from '../../hooks/useServices';
+import Paywall from '../plan/Paywall';
 import QuestionDialog from './QuestionDialog';
 import RoleGuard from './RoleGuard';
 import ToastBar from './ToastBar';
 
-/** The stack of screens, and what floats above them all. */
+/** The root navigation stack and the overlays rendered above every screen. */
 export default function AppStack() {
   const { notifications } = useServices();
   const { colors } = useTheme();
@@ -21,6 +22,7 @@ export default function AppStack() {
         screenLayout={(screen) => <RoleGuard {...screen} />}
       />
       <ToastBar />
+      <Paywall />
       <QuestionDialog />
     </KeyboardProvider>
   );

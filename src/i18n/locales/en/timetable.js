@@ -1,1 +1,1 @@
-export const timetable = {};
+export const timetable = { title: 'Timetable', pending: 'Waiting to send' };

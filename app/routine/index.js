@@ -1,0 +1,17 @@
+import ModuleListScreen from '../../src/components/common/ModuleListScreen';
+import RoutineCard from '../../src/components/routines/RoutineCard';
+import { useRecordsByName } from '../../src/hooks/useRecordsByName';
+
+const renderRoutine = ({ item }) => <RoutineCard routine={item} />;
+
+export default function RoutinesScreen() {
+  const routines = useRecordsByName('routines');
+  return (
+    <ModuleListScreen
+      moduleName="routines"
+      formHref="/routine/form"
+      entries={routines}
+      renderItem={renderRoutine}
+    />
+  );
+}
