@@ -13,7 +13,7 @@ import {
 } from './agendaRows';
 import { markOf } from './doneMarks';
 import { isCheckedOn } from './routines';
-import { timetablesOf } from './timetables';
+import { getTimetables } from './timetables';
 
 // The widget asks for today and tomorrow in turn, and neither may push out the other's results.
 const DAYS_REMEMBERED = 3;
@@ -61,7 +61,7 @@ function createDayAgenda(day) {
       ...routines(household.routines),
       ...vehicles(household.vehicles, household.serviceItems),
       ...notes(household.notes),
-      ...slots(timetablesOf(household)),
+      ...slots(getTimetables(household)),
     ]
       .map((row) => marked(row, household, dayStart))
       .filter(Boolean)

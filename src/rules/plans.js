@@ -1,5 +1,5 @@
 /** The free limit and who is past it. */
-import { timetablesOf } from './timetables';
+import { getTimetables } from './timetables';
 
 export const FREE_LIMIT = 30;
 
@@ -11,7 +11,7 @@ export const countsTowardsLimit = (kind) => kind === 'timetables' || ITEM_KINDS.
 /** A timetable counts for its owner only. */
 export const itemCount = (household) =>
   ITEM_KINDS.reduce((sum, kind) => sum + household[kind].length, 0) +
-  timetablesOf(household).filter(({ owned }) => owned).length;
+  getTimetables(household).filter(({ owned }) => owned).length;
 
 export function hasPlus({ entitlements: [entitlement] }, now) {
   if (entitlement?.plan !== 'plus') return false;

@@ -86,7 +86,7 @@ export function createBackup(handed) {
 
   /** The server goes first: if it refuses, the device is untouched and `deviceOnly` is the way on. */
   async function eraseEverything({ deviceOnly = false } = {}) {
-    await (deviceOnly ? account.forget() : account.eraseCloudData());
+    await (deviceOnly ? account.signOutLocally() : account.eraseCloudData());
     await records.erase();
     await Promise.all([photos.clear(), notifications.replan()]);
     // A subscription belongs to the store's account, so it outlives the records.

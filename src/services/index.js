@@ -10,15 +10,20 @@ import { createNotifications } from './notifications';
 import { createPlan } from './plan';
 import { createRoutines } from './routines';
 import { createSettings } from './settings';
+import { createSyncServices } from './sync';
 
-/** Each service is handed the device's parts, the stores and the services listed before it. */
-const SERVICES = {
+/** Factories of the services that the sync services depend on, in creation order. */
+const CORE_FACTORIES = {
   records: createRecordStore,
   time: createTimeStore,
   notices: createNoticeStore,
   settings: createSettings,
   plan: createPlan,
   items: createItems,
+};
+
+/** Factories of the services that are created after the sync services, in creation order. */
+const FEATURE_FACTORIES = {
   car: createCar,
   routines: createRoutines,
   notes: createNotes,
@@ -28,19 +33,26 @@ const SERVICES = {
 };
 
 /**
- * Makes every store and service from what it is handed: the device's parts, and optionally
- * `apiUrl`, `billing` and `push`. Nothing runs until `start()`.
+ * Creates every store and service. `dependencies` holds the device modules and optionally `apiUrl`,
+ * `billing` and `push`. Each factory also receives the services created before it.
  */
-export function createServices(handed) {
+export function createServices(dependencies) {
   const services = {};
-  for (const [name, create] of Object.entries(SERVICES)) {
-    services[name] = create({ ...handed, ...services });
+
+  function addServices(factories) {
+    for (const [name, createService] of Object.entries(factories)) {
+      services[name] = createService({ ...dependencies, ...services });
+    }
   }
 
-  /** Loads the records and sets going whatever follows them. Returns a function that stops it. */
+  addServices(CORE_FACTORIES);
+  Object.assign(services, createSyncServices({ ...dependencies, ...services }));
+  addServices(FEATURE_FACTORIES);
+
+  /** Starts each service and loads the records. Returns a function that stops the services. */
   function start() {
     const stops = Object.values(services).flatMap((service) => service.start?.() ?? []);
-    stops.push(handed.storage.watch(services.records.load));
+    stops.push(dependencies.storage.watch(services.records.load));
     services.records.load();
     return () => stops.forEach((stop) => stop());
   }

@@ -6,7 +6,7 @@ import { SCHEMAS } from '../schemas';
 import { stampSchema } from '../schemas/fields';
 import { photoNameSchema } from '../schemas/notes';
 import { settingsOf } from '../settings';
-import { timetablesOf } from '../timetables';
+import { getTimetables } from '../timetables';
 
 const APP = 'hearthday';
 const VERSION = 1;
@@ -44,7 +44,7 @@ const backupSchema = v.object({
 
 /** The file's text. Shared timetables go in as they show, with nothing about their sharing. */
 export function writeBackup(household, photos, exportedAt) {
-  const timetables = timetablesOf(household);
+  const timetables = getTimetables(household);
   const asStored = (kind, shown) => v.parse(v.array(SCHEMAS[kind].record), shown);
   const { countdownTime, updatedAt } = settingsOf(household);
   return JSON.stringify({

@@ -2,7 +2,7 @@
 import { DEPENDANTS } from '../dependants';
 import { ITEM_KINDS } from '../plans';
 import { DEFAULT_SETTINGS, settingsOf } from '../settings';
-import { timetablesOf } from '../timetables';
+import { getTimetables } from '../timetables';
 import { BACKUP_KINDS } from './format';
 
 /** Those of `incoming` that are later than the device's own, or that it lacks or has deleted. */
@@ -31,7 +31,7 @@ export function mergeBackup(household, backup) {
   const put = Object.fromEntries(
     BACKUP_KINDS.map((kind) => [kind, winners(household[kind], backup[kind])]),
   );
-  const shared = timetablesOf(household).filter((timetable) => timetable.shared);
+  const shared = getTimetables(household).filter((timetable) => timetable.shared);
   const isNotShared = ({ id }) => !shared.some((timetable) => timetable.id === id);
   put.timetables = put.timetables.filter(isNotShared);
 
