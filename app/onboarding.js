@@ -9,11 +9,11 @@ import ListCard from '../src/components/common/ListCard';
 import ScrollScreen from '../src/components/common/ScrollScreen';
 import Text from '../src/components/common/Text';
 import { useAction } from '../src/hooks/useAction';
-import { useServices } from '../src/hooks/useServices';
+import { useCompleteOnboarding } from '../src/hooks/useCompleteOnboarding';
 import { MODULE_LOOKS } from '../src/theme/looks';
 import { radius, space } from '../src/theme/tokens';
 
-const PROMISES = ['countdowns', 'timetable', 'reminders'];
+const FEATURED_MODULES = ['countdowns', 'timetable', 'reminders'];
 
 const Welcome = styled(Column)`
   flex-grow: 1;
@@ -30,13 +30,8 @@ const Mark = styled.Image`
 
 export default function OnboardingScreen() {
   const { t } = useTranslation();
-  const { settings, notifications, notices } = useServices();
-
-  const [begin] = useAction(async () => {
-    // Not awaited: a browser's prompt can be left unanswered for good.
-    notifications.requestPermission().catch(notices.report);
-    await settings.update({ role: 'owner' });
-  });
+  const completeOnboarding = useCompleteOnboarding();
+  const [startAsOwner] = useAction(() => completeOnboarding('owner'));
 
   return (
     <ScrollScreen>
@@ -50,7 +45,7 @@ export default function OnboardingScreen() {
         </Text>
       </Welcome>
       <Column $gap="sm">
-        {PROMISES.map((name) => (
+        {FEATURED_MODULES.map((name) => (
           <ListCard
             key={name}
             {...MODULE_LOOKS[name]}
@@ -63,7 +58,7 @@ export default function OnboardingScreen() {
         {t('onboarding.permission')} {t('onboarding.noAccount')}
       </Text>
       <Column $gap="md">
-        <Button look="accent" label={t('onboarding.start')} onPress={begin} />
+        <Button look="accent" label={t('onboarding.start')} onPress={startAsOwner} />
         <FieldPair minWidth={130}>
           <Button
             small

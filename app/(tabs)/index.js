@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import LinkMenu from '../../src/components/common/LinkMenu';
 import ListScreen from '../../src/components/common/ListScreen';
+import SyncStatus from '../../src/components/sharing/SyncStatus';
 import NotificationsBanner from '../../src/components/shell/NotificationsBanner';
 import UnreadableBanner from '../../src/components/shell/UnreadableBanner';
 import AgendaCard from '../../src/components/today/AgendaCard';
@@ -41,6 +42,7 @@ export default function TodayScreen() {
         header={
           <>
             <UnreadableBanner />
+            <SyncStatus />
             <NotificationsBanner needed={household.reminders.length > 0} />
             {rows.length > 0 && <AgendaSummary rows={rows} />}
           </>

@@ -82,6 +82,7 @@ export function useForm({
     values,
     failure,
     busy,
+    isEditing: !busy && !completion,
     parent,
     set: setFields,
     submit: submitForm,

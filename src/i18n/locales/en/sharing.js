@@ -1,1 +1,52 @@
-export const sharing = {};
+export const sharing = {
+  title: 'Sharing',
+  share: 'Share',
+  enterCode: 'Enter an invite code',
+  unavailableTitle: 'Sharing isn’t available',
+  signInToShare: 'Sign in to share {{name}}’s timetable. Your other records stay on this device.',
+  signInToJoin: 'Sign in to join. Your invite code is kept.',
+  offline_zero: 'Offline',
+  offline_one: 'Offline · 1 change waiting',
+  offline_other: 'Offline · {{count}} changes waiting',
+  members: 'Members ({{count}} of {{limit}})',
+  owner: 'Owner',
+  member: 'Member',
+  invite: {
+    title: 'Share {{name}}’s timetable',
+    intro: 'Whoever enters the code can see and change this timetable, and nothing else of yours.',
+    ownerOnly: 'Every member can see and change this timetable. Only its owner can invite.',
+    code: 'Invite code',
+    expiry: 'For one person, until {{date}} at {{time}}',
+    create: 'Create an invite code',
+    replace: 'New code',
+    revoke: 'Revoke',
+    copy: 'Copy',
+    copied: 'The code is copied.',
+    send: 'Send invite',
+    message: 'Join {{name}}’s timetable in Hearthday with the code {{code}}, or open {{link}}',
+  },
+  accept: {
+    title: 'Join a timetable',
+    intro: 'Type the code you were given, or paste the whole invite.',
+    example: 'ABCD-EFGH',
+    join: 'Join',
+  },
+  removeMember: {
+    title: 'Remove {{name}}?',
+    message:
+      '{{name}} will no longer see {{child}}’s timetable. An open invite code stops working.',
+    confirmLabel: 'Remove',
+  },
+  leave: {
+    title: 'Leave {{child}}’s timetable?',
+    message: 'It goes from your devices. You need a new invite to get it back.',
+    confirmLabel: 'Leave',
+  },
+  notices: {
+    title: 'Notices',
+    showAll: 'Show all {{count}} notices',
+    dismissChanges: 'Mark changes as seen',
+    emptyTitle: 'You’re up to date',
+    empty: 'Changes that other members make show here until you have seen them.',
+  },
+};

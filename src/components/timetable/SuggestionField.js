@@ -1,0 +1,26 @@
+import { filterSuggestions } from '../../rules/slotForm';
+import Chip from '../common/Chip';
+import ChipRow from '../common/ChipRow';
+import TextField from '../common/fields/TextField';
+
+/** A `TextField` that lists the matching `candidates` as chips under the input. */
+export default function SuggestionField({ candidates, ...fieldProps }) {
+  const { value, onChange } = fieldProps;
+  const suggestions = filterSuggestions(candidates, value);
+  return (
+    <TextField {...fieldProps}>
+      {suggestions.length > 0 && (
+        <ChipRow scrolls>
+          {suggestions.map((suggestion) => (
+            <Chip
+              key={suggestion}
+              label={suggestion}
+              chosen={suggestion === value}
+              onPress={() => onChange(suggestion)}
+            />
+          ))}
+        </ChipRow>
+      )}
+    </TextField>
+  );
+}

@@ -1,0 +1,9 @@
+import { WEEKDAYS } from '@hearthday/protocol';
+import { formatWeekday } from '../../i18n/format';
+
+export const getWeekdayOptions = () =>
+  WEEKDAYS.map((weekday) => ({
+    value: weekday,
+    label: formatWeekday(weekday),
+    'aria-label': formatWeekday(weekday, 'long'),
+  }));
