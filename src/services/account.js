@@ -23,7 +23,8 @@ export function createAccount({ api, engine, records, status, tokenStore, newId 
       status.setState({ signInFailure: null });
       return result;
     } catch (error) {
-      status.setState({ signInFailure: error.temporary ? 'unreachable' : 'refused' });
+      const isRefused = error.reason === 'slow_down' || error.temporary === false;
+      status.setState({ signInFailure: isRefused ? 'refused' : 'unreachable' });
       throw error;
     }
   }
