@@ -1,5 +1,4 @@
 /** Runs the app's services in Node against a server from `startSharingServer`. */
-import { randomUUID } from 'node:crypto';
 import { WebSocket } from 'ws';
 
 export const nodeTransport = {
@@ -8,9 +7,8 @@ export const nodeTransport = {
   openSocket: (url) => new WebSocket(url).on('error', () => {}),
 };
 
-/** Signs `app` in to a new account with the display name `name`. */
-export async function signInNewUser(app, server, name) {
-  const email = `${randomUUID()}@example.com`;
+/** Signs `app` in with the code that `server` sends to `email`. */
+export async function signInWithEmailCode(app, server, { email, name }) {
   await app.account.requestCode(email);
   await app.account.signIn({ email, code: await server.codeFor(email), name });
 }

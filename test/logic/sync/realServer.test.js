@@ -1,4 +1,5 @@
 /** The sync services against the real server, over HTTP and WebSocket. */
+import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { createPushStandIn } from '../../../dev/standIns/push';
 import { clock } from '../../../src/device/clock';
@@ -6,7 +7,7 @@ import { formatSyncNotice } from '../../../src/i18n/syncNotices';
 import { getAccount } from '../../../src/rules/account';
 import { getSyncNotices } from '../../../src/rules/syncNotices';
 import { getTimetables } from '../../../src/rules/timetables';
-import { nodeTransport, signInNewUser } from '../../support/sharingApp';
+import { nodeTransport, signInWithEmailCode } from '../../support/sharingApp';
 import { startSharingServer } from '../../support/sharingServer';
 import { createTestDevice, startTestApp } from '../../support/testDevice';
 
@@ -37,7 +38,7 @@ async function startSignedInApp(name) {
     });
   const push = createPushStandIn({ ...device, transport: { openSocket } });
   const app = await startTestApp({ ...device, push });
-  await signInNewUser(app, server, name);
+  await signInWithEmailCode(app, server, { email: `${randomUUID()}@example.com`, name });
   await waitUntil(() => isPushReady);
   return app;
 }
