@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import * as v from 'valibot';
 import { wordError, wordIssue } from '../i18n/errors';
 import { Cancelled, Refusal } from '../utils/refusal';
@@ -45,20 +46,29 @@ export function useForm({
   }, [completion]);
 
   function showErrors(errorsByName) {
+    const [firstName] = Object.keys(errorsByName);
     setErrors(errorsByName);
-    inputsByName.get(Object.keys(errorsByName)[0])?.focus();
+    inputsByName.get(firstName)?.focus();
+    // On a phone, `role="alert"` does not announce the text.
+    AccessibilityInfo.announceForAccessibility(errorsByName[firstName]);
   }
 
   function showFailure(error) {
     if (error instanceof Cancelled) return;
     if (!(error instanceof Refusal)) console.error(error);
     const field = error.details?.field;
-    if (field in values) showErrors({ [field]: wordError(error) });
-    else setFailure(wordError(error));
+    const message = wordError(error);
+    if (field in values) {
+      showErrors({ [field]: message });
+    } else {
+      setFailure(message);
+      AccessibilityInfo.announceForAccessibility(message);
+    }
   }
 
   const [completeForm, busy] = useAction(async (runMutation, onSuccess) => {
     if (isCompleted.current) return;
+    setErrors({});
     setFailure(null);
     const result = await runMutation();
     isCompleted.current = true;
@@ -80,6 +90,7 @@ export function useForm({
 
   return {
     values,
+    hasFieldErrors: Object.keys(errors).length > 0,
     failure,
     busy,
     isEditing: !busy && !completion,

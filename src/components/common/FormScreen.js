@@ -11,6 +11,7 @@ import { contentStyle, scrollContentStyle } from './contentStyle';
 import IconButton from './IconButton';
 import NotFound from './NotFound';
 import Screen from './Screen';
+import Text from './Text';
 
 const Footer = styled(Column)`
   padding-top: ${space('sm')};
@@ -19,8 +20,8 @@ const Footer = styled(Column)`
 `;
 
 /**
- * A `Screen` for a `useForm` form, with Save pinned above the keyboard. Where the form can remove
- * its record, a delete button asks first, calling the record `name`.
+ * A `Screen` for a `useForm` form, with Save pinned above the keyboard. If `form.remove` is set, it
+ * has a delete button whose confirmation dialog shows `name` and `deleteMessage`.
  */
 export default function FormScreen({ form, title, name, deleteMessage, saveLabel, children }) {
   const { t } = useTranslation();
@@ -60,6 +61,11 @@ export default function FormScreen({ form, title, name, deleteMessage, saveLabel
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: bottom }}>
         <Footer $gap="sm" style={contentStyle(theme)}>
+          {form.hasFieldErrors && (
+            <Text variant="detail" tone="danger" align="center">
+              {t('common.checkFields')}
+            </Text>
+          )}
           {form.failure && <Banner tint="red" text={form.failure} />}
           <Button label={saveLabel ?? t('common.save')} busy={form.busy} onPress={form.submit} />
         </Footer>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, Platform } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 import { space } from '../../theme/tokens';
 import AddButton from './AddButton';
@@ -18,7 +18,7 @@ const Gap = styled.View`
 
 const Separator = () => <Gap />;
 
-const idOf = (entry) => entry.id;
+const getEntryId = (entry) => entry.id;
 
 /**
  * A `Screen` with a virtualised list of `entries`. `add` is `{label, onPress}` and `empty` holds
@@ -27,7 +27,7 @@ const idOf = (entry) => entry.id;
 export default function ListScreen({
   entries,
   renderItem,
-  keyOf = idOf,
+  keyOf = getEntryId,
   columns = 1,
   header,
   footer,
@@ -38,9 +38,9 @@ export default function ListScreen({
 }) {
   const { t } = useTranslation();
   const theme = useTheme();
-  const blank = entries.length === 0 && !filtered;
+  const isEmpty = entries.length === 0 && !filtered;
 
-  const placeholder = blank ? (
+  const placeholder = isEmpty ? (
     <EmptyState action={add && { icon: 'add', ...add }} {...empty} />
   ) : (
     <EmptyState
@@ -65,6 +65,8 @@ export default function ListScreen({
           windowSize={5}
           strictMode
           keyboardShouldPersistTaps="handled"
+          // On the web, "on-drag" would blur the search box on every programmatic scroll.
+          keyboardDismissMode={Platform.select({ native: 'on-drag' })}
           ItemSeparatorComponent={Separator}
           ListHeaderComponent={header ? <Header $gap="sm">{header}</Header> : null}
           ListFooterComponent={footer}
@@ -72,10 +74,10 @@ export default function ListScreen({
           contentContainerStyle={{
             ...contentStyle(theme),
             flexGrow: 1,
-            paddingBottom: blank ? theme.space.lg : theme.size.addButton + theme.space.xxl,
+            paddingBottom: isEmpty ? theme.space.lg : theme.size.addButton + theme.space.xxl,
           }}
         />
-        {add && !blank && <AddButton {...add} />}
+        {add && !isEmpty && <AddButton {...add} />}
       </Column>
     </Screen>
   );

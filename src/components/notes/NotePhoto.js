@@ -13,5 +13,13 @@ export default function NotePhoto({ pickedUri, photoPath, ...imageProps }) {
     [notes, pickedUri, photoPath],
   );
   const { value: uri } = useAsyncValue(loadUri);
-  return <Image source={uri} accessibilityLabel={t('notes.fields.photo')} {...imageProps} />;
+  // The default disk cache would keep a copy of a deleted note's photo.
+  return (
+    <Image
+      source={uri}
+      cachePolicy="memory"
+      accessibilityLabel={t('notes.fields.photo')}
+      {...imageProps}
+    />
+  );
 }

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { styled } from 'styled-components/native';
 import { useSettings } from '../../hooks/useHousehold';
 import { color, size, space } from '../../theme/tokens';
@@ -6,6 +7,9 @@ import Icon from '../common/Icon';
 import Row from '../common/Row';
 import Tappable from '../common/Tappable';
 import Text from '../common/Text';
+
+// iOS has no accessibility trait for "tab", so VoiceOver would read a tab as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const TIMETABLE = { route: 'timetable', icon: 'calendar', title: 'timetable.title' };
 
@@ -40,26 +44,27 @@ const Tab = styled(Tappable)`
   padding: ${space('xs')};
 `;
 
-/** The role's tabs. An owner reaches Settings through the last one, More, which then stays lit. */
+/** The tabs of the user's role. An owner opens Settings from More, which then stays selected. */
 export default function TabBar({ state, navigation, insets }) {
   const { t } = useTranslation();
   const tabs = TABS[useSettings().role];
-  const current = tabs.find(({ route }) => route === state.routes[state.index].name) ?? tabs.at(-1);
+  const selectedTab =
+    tabs.find(({ route }) => route === state.routes[state.index].name) ?? tabs.at(-1);
 
   return (
     <Bar role="navigation" style={{ paddingBottom: insets.bottom }}>
       <List role="tablist">
         {tabs.map((tab) => {
-          const chosen = tab === current;
-          const tone = chosen ? 'accent' : 'muted';
+          const isSelected = tab === selectedTab;
+          const tone = isSelected ? 'accent' : 'muted';
           return (
             <Tab
               key={tab.route}
-              role="tab"
-              aria-selected={chosen}
+              role={TAB_ROLE}
+              aria-selected={isSelected}
               onPress={() => navigation.navigate(tab.route, undefined, { merge: true })}
             >
-              <Icon name={chosen ? tab.icon : `${tab.icon}-outline`} tone={tone} />
+              <Icon name={isSelected ? tab.icon : `${tab.icon}-outline`} tone={tone} />
               <Text variant="tag" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.4}>
                 {t(tab.title)}
               </Text>

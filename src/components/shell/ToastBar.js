@@ -3,17 +3,18 @@ import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 import { useStore } from 'zustand';
+import { KeyboardStickyView } from '../../device/keyboard';
 import { useServices } from '../../hooks/useServices';
 import { color, radius, size, space } from '../../theme/tokens';
 import Icon from '../common/Icon';
 import Row from '../common/Row';
 import Text from '../common/Text';
 
-const SHOWN_MS = { info: 4000, error: 8000 };
+const DURATION_MS = { info: 4000, error: 8000 };
 // Clears the tab bar and the add button above it.
-const LIFT = 148;
+const BOTTOM_OFFSET = 148;
 
-const Anchor = styled.View`
+const Anchor = styled(KeyboardStickyView)`
   position: absolute;
   right: ${space('lg')};
   left: ${space('lg')};
@@ -27,7 +28,7 @@ const Bar = styled(Row)`
   background-color: ${color('text')};
 `;
 
-/** Shows the latest of `notices.tell` for a few seconds. */
+/** Displays the latest `notices.tell` text for `DURATION_MS`, above the keyboard if it is open. */
 export default function ToastBar() {
   const { notices } = useServices();
   const toast = useStore(notices, (state) => state.toast);
@@ -36,12 +37,12 @@ export default function ToastBar() {
   useEffect(() => {
     if (!toast) return undefined;
     AccessibilityInfo.announceForAccessibility(toast.text);
-    const timer = setTimeout(notices.clearToast, SHOWN_MS[toast.tone]);
+    const timer = setTimeout(notices.clearToast, DURATION_MS[toast.tone]);
     return () => clearTimeout(timer);
   }, [notices, toast]);
 
   return (
-    <Anchor role="status" style={{ bottom: bottom + LIFT, pointerEvents: 'none' }}>
+    <Anchor role="status" style={{ bottom: bottom + BOTTOM_OFFSET, pointerEvents: 'none' }}>
       {toast && (
         <Bar $gap="sm">
           <Icon

@@ -11,6 +11,7 @@ export const common = {
   loading: 'Loading',
   retry: 'Try again',
   save: 'Save',
+  checkFields: 'Check what is marked above.',
   choose: 'Choose',
   optional: 'Optional',
   unexpected: 'Something went wrong. Try again.',
