@@ -1,4 +1,5 @@
 /** The development entry point: the real server, with the mail and push stand-ins handed in. */
+import { setTimeout as sleep } from 'node:timers/promises';
 import { buildServer } from '../../server/app.js';
 import { reasonOf } from '../../server/logging.js';
 import { serve } from '../../server/serve.js';
@@ -6,7 +7,24 @@ import { printingMailer } from './mailer.js';
 import { DATABASE_URL, ensureDevelopmentDatabase, postgresAdvice } from './postgres.js';
 import { createPushStandIn } from './push.js';
 
-async function start() {
+const RETRY_INTERVAL_MS = 2_000;
+
+/** Retries instead of exiting, because `npm run dev` stops the app when this process exits. */
+async function waitForDatabase() {
+  for (let attempt = 1; ; attempt += 1) {
+    try {
+      await ensureDevelopmentDatabase();
+      return;
+    } catch (error) {
+      if (attempt === 1) {
+        console.error(`${postgresAdvice(error)} Until then the app runs without sharing.`);
+      }
+      await sleep(RETRY_INTERVAL_MS);
+    }
+  }
+}
+
+async function startServer() {
   const push = createPushStandIn();
   const app = await buildServer({
     databaseUrl: DATABASE_URL,
@@ -22,13 +40,9 @@ async function start() {
   console.log(`Sharing server on http://localhost:${port}. Sign-in codes are printed here.`);
 }
 
-// Not a failure: a non-zero exit would end the app's dev server too.
-function runWithoutSharing(error) {
-  console.error(`${postgresAdvice(error)} Until then the app runs without sharing.`);
-}
-
 try {
-  await ensureDevelopmentDatabase().then(start, runWithoutSharing);
+  await waitForDatabase();
+  await startServer();
 } catch (error) {
   console.error(`The sharing server can't start: ${reasonOf(error)}.`);
   process.exitCode = 1;

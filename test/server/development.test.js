@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { administer } from '../../dev/server/postgres.js';
 import { createTestDatabase } from '../support/database.js';
-import { clientOf, ok } from './helpers/api.js';
+import { assertOutcome, clientOf, ok } from './helpers/api.js';
 import { deadAddress, runEntry } from './helpers/processes.js';
 import { assertNext, openAs } from './helpers/sockets.js';
 
@@ -22,10 +23,23 @@ test('the development entry makes its database, prints codes and ends on Ctrl-C'
   assert.equal(await server.exitCode, 0);
 });
 
-test('without PostgreSQL it says what to set in one line, and lets the app run on', async (t) => {
+test('without PostgreSQL it prints one line that names DATABASE_URL', async (t) => {
   const DATABASE_URL = `postgres://postgres@${await deadAddress(t)}/hearthday`;
   const server = runEntry(t, 'dev/server/main.js', { DATABASE_URL });
-  assert.equal(await server.exitCode, 0);
+  await server.printed(/(without sharing)/);
   assert.equal(server.lines().length, 1);
   assert.match(server.lines()[0], /PostgreSQL.*DATABASE_URL/);
+});
+
+test('it keeps running without PostgreSQL and listens once PostgreSQL is reachable', async (t) => {
+  const database = await createTestDatabase();
+  t.after(database.drop);
+  await administer(`ALTER DATABASE ${database.name} ALLOW_CONNECTIONS false`);
+  const server = runEntry(t, 'dev/server/main.js', { DATABASE_URL: database.url });
+  await server.printed(/(without sharing)/);
+
+  await administer(`ALTER DATABASE ${database.name} ALLOW_CONNECTIONS true`);
+
+  const port = await server.printed(/Sharing server on http:\/\/localhost:(\d+)/);
+  await assertOutcome(clientOf({ url: `http://127.0.0.1:${port}` }).get('/health'), '200');
 });
