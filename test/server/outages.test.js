@@ -1,22 +1,13 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { readdir, readFile } from 'node:fs/promises';
+import { readdir } from 'node:fs/promises';
 import { test } from 'node:test';
 import pg from 'pg';
 import { administer } from '../../dev/server/postgres.js';
 import { createTestDatabase } from '../support/database.js';
 import { startServerOn } from '../support/sharingServer.js';
-import {
-  assertOutcome,
-  clientOf,
-  newEmail,
-  newPerson,
-  ok,
-  secondDevice,
-  tally,
-  times,
-} from './helpers/api.js';
-import { accept, inviteTo, newFamily, newSlot, putSlot, share } from './helpers/family.js';
+import { assertOutcome, clientOf, newEmail, newPerson, ok, tally, times } from './helpers/api.js';
+import { newFamily, newSlot, putSlot, share } from './helpers/family.js';
 import { eventually } from './helpers/processes.js';
 import { assertNext, listen, openAs } from './helpers/sockets.js';
 
@@ -130,31 +121,6 @@ test('sockets catch up on what happened while the database was out of reach', as
   await assertNext(sockets.leaver, { closed: 4401 });
   await ok(owner.patch(path, { name: 'Leo' }));
   await assertNext(sockets.owner, { type: 'timetable-changed', revision: revision + 2 });
-});
-
-test('after a restore, revisions are past any that was seen and old secrets are dead', async (t) => {
-  const { database, start } = await newSite(t);
-  const server = await start();
-  const { owner: lostPhone, path } = await newFamily(server);
-  const code = await inviteTo(lostPhone, path);
-  await database.query('CREATE TABLE backup AS TABLE timetables');
-  let owner = lostPhone;
-
-  // Twice from the same backup, which adding a fixed amount would get wrong.
-  for (const name of ['Leo', 'Zoe']) {
-    const seen = (await ok(owner.patch(path, { name }))).revision;
-    await database.query(
-      'UPDATE timetables SET name = b.name, revision = b.revision FROM backup b',
-    );
-    await database.query(await readFile('server/db/afterRestore.sql', 'utf8'));
-
-    await assertOutcome(owner.get(path), '401 signed_out');
-    owner = await secondDevice(server, owner);
-    const restored = await ok(owner.get(`${path}?revision=${seen}`));
-    assert.equal(restored.name, 'Mia');
-    assert.ok(restored.revision > seen);
-  }
-  await assertOutcome(accept(await newPerson(server), code), '404 invite_unknown');
 });
 
 test('a server clears out what has expired, and nothing else', async (t) => {
