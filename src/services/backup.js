@@ -10,6 +10,10 @@ const PHOTO_PUNCTUATION = 6;
 
 const photoNamesOf = (notes) => [...new Set(notes.flatMap((note) => note.photoPath ?? []))];
 
+function throwReadFailure(cause) {
+  throw new Refusal('backup.readFailed', { cause });
+}
+
 export function createBackup(handed) {
   const { records, time, notices, plan, notes, notifications, account } = handed;
   const { files, photos, clock } = handed;
@@ -56,18 +60,24 @@ export function createBackup(handed) {
     );
   }
 
-  /** Lets the user pick a backup and merges it in. Resolves to the number of records restored. */
-  async function restore() {
-    const file = await files.pick();
+  /** Opens the file picker and resolves to the text of the selected file. */
+  async function readPickedFile() {
+    const file = await files.pick().catch(throwReadFailure);
     if (!file) throw new Cancelled();
     if (file.size > MAX_BACKUP_BYTES) throw new Refusal('backup.tooLarge');
-    const backup = readBackup(await file.text());
+    return file.text().catch(throwReadFailure);
+  }
 
-    const incoming = photoNamesOf(backup.notes).filter((name) => backup.photos[name]);
+  /** Merges a backup that the user selects. Resolves to the number of restored records. */
+  async function restoreBackup() {
+    const backup = readBackup(await readPickedFile());
+
+    const localPhotoNames = photoNamesOf(loadedHousehold().notes);
+    const backupPhotoNames = photoNamesOf(backup.notes).filter((name) => backup.photos[name]);
     let put;
-    await notes.tidyingPhotos([...photoNamesOf(loadedHousehold().notes), ...incoming], async () => {
-      // Photos go first, so that no stored note ever lacks its own.
-      await writePhotos(incoming, backup.photos);
+    await notes.tidyingPhotos([...localPhotoNames, ...backupPhotoNames], async () => {
+      // Photos are written first, so that a crash cannot leave a note without its photo.
+      await writeMissingPhotos(backupPhotoNames, backup.photos);
       await records.change((household) => {
         put = mergeBackup(household, backup);
         return { put };
@@ -76,9 +86,13 @@ export function createBackup(handed) {
     return restoredCount(put);
   }
 
-  async function writePhotos(names, contents) {
+  /** Skips photos that are already stored, because a failed write would truncate them. */
+  async function writeMissingPhotos(names, base64ByName) {
     try {
-      for (const name of names) await photos.writeBase64(name, contents[name]);
+      for (const name of names) {
+        const isStored = (await photos.readBase64(name)) === base64ByName[name];
+        if (!isStored) await photos.writeBase64(name, base64ByName[name]);
+      }
     } catch (cause) {
       throw new Refusal('storage.writeFailed', { cause });
     }
@@ -95,7 +109,7 @@ export function createBackup(handed) {
 
   return {
     exportAll,
-    restore,
+    restore: restoreBackup,
     /** Shares the raw text of the records that were set aside, so that nothing is trapped. */
     exportUnreadable: async () =>
       share('unreadable', JSON.stringify(loadedHousehold().unreadable, null, 2)),
