@@ -80,4 +80,9 @@ export default defineConfig([
     ignores: ['test/{browser,build,server}/**'],
     languageOptions: { globals: globals.jest },
   },
+  {
+    // Playwright requires a fixture's first parameter to be an object pattern, even an empty one.
+    files: ['test/browser/support/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
 ]);

@@ -76,8 +76,8 @@ function buildVehicles(createRecord, getDate) {
 
 /** Returns an array of records per kind, dated relative to `today` (`YYYY-MM-DD`). */
 export function buildSampleHousehold(today, createId) {
-  const createdAt = dayjs(today).toISOString();
-  const createRecord = (fields) => ({ id: createId(), createdAt, updatedAt: createdAt, ...fields });
+  const updatedAt = dayjs(today).toISOString();
+  const createRecord = (fields) => ({ id: createId(), updatedAt, ...fields });
   const getDate = (dayOffset, yearsAgo = 0) =>
     dayjs(today).add(dayOffset, 'day').subtract(yearsAgo, 'year').format('YYYY-MM-DD');
 

@@ -10,8 +10,8 @@ import IconTile from '../common/IconTile';
 import Tappable from '../common/Tappable';
 import Text from '../common/Text';
 
-// Reanimated is a third of the app's code, so no card waits for it.
-const CardGlow = lazy(() => import('./CardGlow'));
+// Reanimated is a third of the web bundle, so it loads on demand. Offline, the glow is skipped.
+const CardGlow = lazy(() => import('./CardGlow').catch(() => ({ default: () => null })));
 
 const Surface = styled(Tappable)`
   flex-direction: row;
