@@ -1,7 +1,2 @@
-// On the web each route is a separate chunk. This must match `asyncRoutes` in app.json.
-export const routes = require.context(
-  './app',
-  true,
-  /\.js$/,
-  process.env.EXPO_OS === 'web' ? 'lazy' : 'sync',
-);
+// Routes are not split into chunks: each nested chunk costs a request and a Suspense delay.
+export const routes = require.context('./app', true, /\.js$/);
