@@ -47,7 +47,7 @@ export default function GiftsScreen() {
     <Chip
       role="checkbox"
       aria-checked={isGrouped}
-      chosen={isGrouped}
+      isSelected={isGrouped}
       icon="people-outline"
       label={t('gifts.byPerson')}
       onPress={() => setIsGrouped(!isGrouped)}

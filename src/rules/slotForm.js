@@ -27,9 +27,12 @@ export function getUsedValues(timetables, fieldName) {
   return [...new Set(slots.map((slot) => slot[fieldName]).filter(Boolean))];
 }
 
-/** Returns the distinct `candidates` that contain `inputText`, ignoring case and accents. */
+/**
+ * Returns the distinct `candidates` that contain `inputText`, ignoring case and accents. An exact
+ * match filters nothing, so switching from one candidate to another takes one tap.
+ */
 export function filterSuggestions(candidates, inputText) {
-  const query = searchKey(inputText ?? '');
+  const query = candidates.includes(inputText) ? '' : searchKey(inputText ?? '');
   return [...new Set(candidates)]
     .filter((candidate) => searchKey(candidate).includes(query))
     .slice(0, MAX_SUGGESTION_COUNT);

@@ -3,7 +3,8 @@ import { WEEKDAYS } from '@hearthday/protocol';
 import { minutesOf } from '../utils/days';
 
 const DEFAULT_START_HOUR = 8;
-const MIN_HOUR_COUNT = 9;
+const MIN_HOUR_COUNT = 10;
+const MAX_LEADING_HOURS = 3;
 const HOURS_PER_DAY = 24;
 // A shorter slot is drawn with this duration so that it stays legible and tappable.
 const MIN_BLOCK_MINUTES = 30;
@@ -43,11 +44,20 @@ function getHourRange(blocks) {
     return { startHour: DEFAULT_START_HOUR, endHour: DEFAULT_START_HOUR + MIN_HOUR_COUNT };
   }
   const firstHour = Math.floor(Math.min(...blocks.map((block) => block.startMinute)) / 60);
-  const lastHour = Math.ceil(Math.max(...blocks.map((block) => block.endMinute)) / 60);
-  const minEndHour = Math.min(firstHour, DEFAULT_START_HOUR) + MIN_HOUR_COUNT;
   // One extra hour leaves an empty cell to tap after the last slot.
-  const endHour = Math.min(HOURS_PER_DAY, Math.max(lastHour + 1, minEndHour));
-  return { startHour: Math.min(firstHour, endHour - MIN_HOUR_COUNT), endHour };
+  const lastHour = Math.min(
+    HOURS_PER_DAY,
+    Math.ceil(Math.max(...blocks.map((block) => block.endMinute)) / 60) + 1,
+  );
+  // A short range is padded mostly at its end, so the first slot is visible without scrolling.
+  const paddedStartHour = Math.max(
+    DEFAULT_START_HOUR,
+    firstHour - MAX_LEADING_HOURS,
+    lastHour - MIN_HOUR_COUNT,
+  );
+  const startHour = Math.min(firstHour, paddedStartHour);
+  const endHour = Math.min(HOURS_PER_DAY, Math.max(lastHour, startHour + MIN_HOUR_COUNT));
+  return { startHour, endHour };
 }
 
 /**

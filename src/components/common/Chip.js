@@ -12,17 +12,19 @@ const Pill = styled(Tappable)`
   min-width: ${size('target')};
   min-height: ${size('target')};
   flex-shrink: 1;
-  padding: ${space('xs')} ${space('md')};
+  max-width: 280px;
+  padding: ${space('xs')} ${({ $isCompact }) => space($isCompact ? 'xs' : 'md')};
   border: 1px solid ${color('line')};
   border-radius: ${radius('lg')};
-  background-color: ${({ $chosen }) => color($chosen ? 'text' : 'card')};
+  background-color: ${({ $isSelected }) => color($isSelected ? 'text' : 'card')};
 `;
 
-export default function Chip({ label, icon, tint = 'text', chosen, ...props }) {
+/** With `isCompact`, seven chips with short labels fit on one line of a 390 px screen. */
+export default function Chip({ label, icon, tint = 'text', isSelected, isCompact, ...props }) {
   return (
-    <Pill $chosen={chosen} {...props}>
-      {icon && <Icon name={icon} size={16} tone={chosen ? 'ground' : tint} />}
-      <Text variant="label" tone={chosen ? 'ground' : 'text'} numberOfLines={1}>
+    <Pill $isSelected={isSelected} $isCompact={isCompact} {...props}>
+      {icon && <Icon name={icon} size={16} tone={isSelected ? 'ground' : tint} />}
+      <Text variant="label" tone={isSelected ? 'ground' : 'text'} numberOfLines={1}>
         {label}
       </Text>
     </Pill>

@@ -10,7 +10,7 @@ export default function ChipChoice({ label, options, value, onChange, scrolls })
           key={String(option)}
           role="radio"
           aria-checked={option === value}
-          chosen={option === value}
+          isSelected={option === value}
           onPress={() => onChange(option)}
           {...chip}
         />

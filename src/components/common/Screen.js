@@ -30,7 +30,7 @@ export default function Screen({ title, parent, actions, inTabs, wide, children 
   const { t } = useTranslation();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const goBack = useGoBack(parent);
-  const clearance = {
+  const safeAreaPadding = {
     paddingTop: top,
     paddingRight: right,
     paddingBottom: inTabs ? 0 : bottom,
@@ -38,7 +38,7 @@ export default function Screen({ title, parent, actions, inTabs, wide, children 
   };
 
   return (
-    <Page role="main" style={clearance}>
+    <Page role="main" style={safeAreaPadding}>
       {title && (
         <Bar $gap="xs" $wide={wide} $nested={Boolean(parent)}>
           {parent && (
@@ -50,7 +50,12 @@ export default function Screen({ title, parent, actions, inTabs, wide, children 
             />
           )}
           <Column $grow>
-            <Text variant={parent ? 'heading' : 'title'} level={1} numberOfLines={2}>
+            <Text
+              variant={parent ? 'heading' : 'title'}
+              level={1}
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.3}
+            >
               {title}
             </Text>
           </Column>

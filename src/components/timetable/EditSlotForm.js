@@ -6,9 +6,9 @@ import { LINKS } from '../../rules/links';
 import { editSlotFormSchema } from '../../rules/slotForm';
 import ChoiceField from '../common/fields/ChoiceField';
 import FormScreen from '../common/FormScreen';
+import { getWeekdayOptions } from '../common/weekdayOptions';
 import ConcurrentChangeBanner from './ConcurrentChangeBanner';
 import SlotFields from './SlotFields';
-import { getWeekdayOptions } from './weekdayOptions';
 
 /** Saves only the fields that differ from `originalSlot`, the slot as it was at mount. */
 export default function EditSlotForm({ timetable, originalSlot }) {

@@ -15,7 +15,7 @@ export default function SuggestionField({ candidates, ...fieldProps }) {
             <Chip
               key={suggestion}
               label={suggestion}
-              chosen={suggestion === value}
+              isSelected={suggestion === value}
               onPress={() => onChange(suggestion)}
             />
           ))}

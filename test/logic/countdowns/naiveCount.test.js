@@ -1,5 +1,5 @@
 /** Checks labels against a count that turns calendar pages one by one and shares no app code. */
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { dLabel } from '../../../src/i18n/countdowns';
 import { standingOf } from '../../../src/rules/countdowns';
 import { createTimeStore } from '../../../src/store/time';

@@ -1,26 +1,26 @@
-import { WEEKDAYS } from '@hearthday/protocol';
-import { formatWeekday } from '../../../i18n/format';
 import Chip from '../Chip';
 import ChipRow from '../ChipRow';
+import { getWeekdayOptions } from '../weekdayOptions';
 import Field from './Field';
 
-/** Any number of weekdays, in order. */
+/** A multiple choice of weekdays. `value` is a sorted array of weekday numbers. */
 export default function WeekdaysField({ label, hint, error, value, onChange }) {
-  const toggle = (toggled) =>
-    onChange(WEEKDAYS.filter((weekday) => value.includes(weekday) !== (weekday === toggled)));
+  function toggleWeekday(weekday) {
+    if (value.includes(weekday)) onChange(value.filter((other) => other !== weekday));
+    else onChange([...value, weekday].sort());
+  }
 
   return (
     <Field label={label} hint={hint} error={error}>
       <ChipRow role="group" aria-label={label}>
-        {WEEKDAYS.map((weekday) => (
+        {getWeekdayOptions().map(({ value: weekday, ...chipProps }) => (
           <Chip
             key={weekday}
             role="checkbox"
-            aria-label={formatWeekday(weekday, 'long')}
             aria-checked={value.includes(weekday)}
-            label={formatWeekday(weekday)}
-            chosen={value.includes(weekday)}
-            onPress={() => toggle(weekday)}
+            isSelected={value.includes(weekday)}
+            onPress={() => toggleWeekday(weekday)}
+            {...chipProps}
           />
         ))}
       </ChipRow>
