@@ -1,7 +1,7 @@
 /** Shows a day (`YYYY-MM-DD`) or a time (`HH:mm`), and opens the phone's picker to change it. */
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { useState } from 'react';
-import { Keyboard, Platform } from 'react-native';
+import { useImperativeHandle, useRef, useState } from 'react';
+import { AccessibilityInfo, Keyboard, Platform } from 'react-native';
 import { styled } from 'styled-components/native';
 import { formatDay, formatTime } from '../i18n/format';
 import { FIRST_DAY, LAST_DAY, dayAsUtcDate, dayPart, timeAsUtcDate, timePart } from '../utils/days';
@@ -12,16 +12,16 @@ import PickerSheet from './PickerSheet';
 
 const MODES = {
   date: {
-    format: formatDay,
-    partOf: dayPart,
-    asUtcDate: dayAsUtcDate,
+    formatValue: formatDay,
+    extractValue: dayPart,
+    toUtcDate: dayAsUtcDate,
     limits: { minimumDate: dayAsUtcDate(FIRST_DAY), maximumDate: dayAsUtcDate(LAST_DAY) },
   },
-  time: { format: formatTime, partOf: timePart, asUtcDate: timeAsUtcDate },
+  time: { formatValue: formatTime, extractValue: timePart, toUtcDate: timeAsUtcDate },
 };
 
-const Box = styled.TouchableOpacity`
-  flex: 1;
+// TouchableOpacity forwards `accessibilityRole` but not `role`.
+const PickerButton = styled.TouchableOpacity.attrs({ accessibilityRole: 'button' })`
   justify-content: center;
   min-height: 48px;
   padding: 0 14px;
@@ -34,39 +34,56 @@ const Value = styled.Text`
 `;
 
 export default function DateTimeInput({ mode, value, onChange, label, placeholder, ref }) {
-  const [sheet, setSheet] = useState(null);
-  const { format, partOf, asUtcDate, limits } = MODES[mode];
-  const text = value ? format(value) : placeholder;
+  const buttonRef = useRef(null);
+  const [iosPickerProps, setIosPickerProps] = useState(null);
+  const { formatValue, extractValue, toUtcDate, limits } = MODES[mode];
+  const text = value ? formatValue(value) : placeholder;
 
-  function open() {
+  // A form calls `focus()` on its first invalid field. On a native view that is a no-op.
+  useImperativeHandle(ref, () => ({
+    focus() {
+      Keyboard.dismiss();
+      AccessibilityInfo.sendAccessibilityEvent(buttonRef.current, 'focus');
+    },
+  }));
+
+  const handlePick = (date) => onChange(extractValue(date.toISOString()));
+
+  function openPicker() {
     Keyboard.dismiss();
-    const onPick = (date) => onChange(partOf(date.toISOString()));
-    const picker = {
+    const pickerProps = {
       mode,
-      value: asUtcDate(value || partOf(wallClockAt(clock.now(), clock.zone()))),
-      // In the phone's own zone, an old date can come back a day early.
+      value: toUtcDate(value || extractValue(wallClockAt(clock.now(), clock.zone()))),
+      // In the local time zone, the picker can return a historical date one day early.
       timeZoneName: 'UTC',
       ...limits,
     };
     if (Platform.OS === 'ios') {
-      setSheet({ picker, onPick });
+      setIosPickerProps(pickerProps);
     } else {
       DateTimePickerAndroid.open({
-        ...picker,
+        ...pickerProps,
         is24Hour: readLocale().uses24HourClock,
-        // A birthday lies hundreds of month pages back.
+        // Reaching a birth year month by month would take hundreds of taps.
         startOnYearSelection: !value,
-        onValueChange: (_event, date) => onPick(date),
+        onValueChange: (_event, date) => handlePick(date),
       });
     }
   }
 
   return (
     <>
-      <Box ref={ref} role="button" aria-label={label} aria-valuetext={text} onPress={open}>
+      <PickerButton ref={buttonRef} aria-label={label} aria-valuetext={text} onPress={openPicker}>
         <Value $empty={!value}>{text}</Value>
-      </Box>
-      {sheet && <PickerSheet {...sheet} title={label} onClose={() => setSheet(null)} />}
+      </PickerButton>
+      {iosPickerProps && (
+        <PickerSheet
+          title={label}
+          pickerProps={iosPickerProps}
+          onPick={handlePick}
+          onClose={() => setIosPickerProps(null)}
+        />
+      )}
     </>
   );
 }

@@ -1,4 +1,4 @@
-/** iOS has no picker dialog, so its wheels stand in a sheet. The year has a wheel of its own. */
+/** A bottom sheet with the iOS spinner picker, because iOS has no picker dialog. */
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Modal } from 'react-native';
@@ -13,7 +13,7 @@ const Scrim = styled.Pressable`
 
 const Sheet = styled.View`
   align-items: center;
-  padding-bottom: ${({ $inset }) => $inset}px;
+  padding: ${({ $insets }) => `0px ${$insets.right}px ${$insets.bottom}px ${$insets.left}px`};
   background-color: ${({ theme }) => theme.colors.card};
 `;
 
@@ -22,7 +22,7 @@ const Bar = styled.View`
   align-items: center;
 `;
 
-const Action = styled.TouchableOpacity`
+const Action = styled.TouchableOpacity.attrs({ accessibilityRole: 'button' })`
   padding: 16px;
 `;
 
@@ -38,33 +38,38 @@ const Title = styled(ActionLabel)`
   text-align: center;
 `;
 
-export default function PickerSheet({ title, picker, onPick, onClose }) {
+export default function PickerSheet({ title, pickerProps, onPick, onClose }) {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
-  const [shown, setShown] = useState(picker.value);
+  const [selectedDate, setSelectedDate] = useState(pickerProps.value);
 
-  function finish() {
-    onPick(shown);
+  function confirmSelection() {
+    onPick(selectedDate);
     onClose();
   }
 
   return (
-    <Modal transparent animationType="fade" onRequestClose={onClose}>
+    <Modal
+      transparent
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
       <Scrim accessible={false} onPress={onClose} />
-      <Sheet $inset={insets.bottom}>
+      <Sheet $insets={insets}>
         <Bar>
-          <Action role="button" onPress={onClose}>
+          <Action onPress={onClose}>
             <ActionLabel>{t('common.cancel')}</ActionLabel>
           </Action>
           <Title role="heading">{title}</Title>
-          <Action role="button" onPress={finish}>
+          <Action onPress={confirmSelection}>
             <ActionLabel>{t('common.done')}</ActionLabel>
           </Action>
         </Bar>
         <DateTimePicker
-          {...picker}
-          value={shown}
-          onValueChange={(_event, date) => setShown(date)}
+          {...pickerProps}
+          value={selectedDate}
+          onValueChange={(_event, date) => setSelectedDate(date)}
           display="spinner"
           themeVariant={theme.dark ? 'dark' : 'light'}
         />

@@ -1,11 +1,21 @@
 /** Backup files: out through the share sheet, in through the document picker. */
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+const getExportDirectory = () => new Directory(Paths.cache, 'exports');
+
+async function deleteExports() {
+  const directory = getExportDirectory();
+  if (directory.exists) directory.delete();
+}
+
 export const files = {
+  /** The file is kept until the next export: the receiving app may read it after this resolves. */
   async share(fileName, text) {
-    const file = new File(Paths.cache, fileName);
+    await deleteExports();
+    const file = new File(getExportDirectory(), fileName);
+    file.create({ intermediates: true });
     file.write(text);
     await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
   },
@@ -15,4 +25,6 @@ export const files = {
     const { assets } = await getDocumentAsync();
     return assets ? new File(assets[0].uri) : null;
   },
+
+  clear: deleteExports,
 };

@@ -12,4 +12,7 @@ export const files = {
   },
 
   pick: () => chooseBrowserFile({ accept: '.json,application/json' }),
+
+  // A download leaves no copy in the app's storage.
+  clear: async () => {},
 };

@@ -7,7 +7,13 @@ import { JPEG_QUALITY, scaledDown } from './photoSize';
 async function takePhoto() {
   const { granted } = await ImagePicker.requestCameraPermissionsAsync();
   if (!granted) throw new Refusal('notes.photoDenied');
-  return ImagePicker.launchCameraAsync();
+  try {
+    return await ImagePicker.launchCameraAsync();
+  } catch (cause) {
+    // On Android 9 and earlier, launching the camera also requests WRITE_EXTERNAL_STORAGE.
+    if (cause.code !== 'ERR_USER_REJECTED_PERMISSIONS') throw cause;
+    throw new Refusal('notes.photoDenied', { cause });
+  }
 }
 
 async function shrink(uri) {

@@ -91,6 +91,7 @@ function createFiles() {
       const text = files.toPick;
       return text === null ? null : { size: Buffer.byteLength(text), text: async () => text };
     },
+    clear: async () => {},
   };
   return files;
 }
