@@ -1,4 +1,4 @@
 /** Only Android has the widget: see index.android.js. */
 export function registerWidget() {}
 
-export function keepWidgetCurrent() {}
+export const keepWidgetCurrent = () => () => {};
