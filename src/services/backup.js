@@ -98,12 +98,12 @@ export function createBackup(handed) {
     }
   }
 
-  /** The server goes first: if it refuses, the device is untouched and `deviceOnly` is the way on. */
+  /** Calls the server first, unless `deviceOnly`. If that call fails, no local data is deleted. */
   async function eraseEverything({ deviceOnly = false } = {}) {
     await (deviceOnly ? account.signOutLocally() : account.eraseCloudData());
     await records.erase();
-    await Promise.all([photos.clear(), notifications.replan()]);
-    // A subscription belongs to the store's account, so it outlives the records.
+    await Promise.all([photos.clear(), files.clear(), notifications.replan()]);
+    // The subscription belongs to the app store account, so the entitlement is fetched again.
     plan.refresh();
   }
 

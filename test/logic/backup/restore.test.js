@@ -45,6 +45,14 @@ describe('delete all data', () => {
     expect(getPhotos(app)).toEqual({});
   });
 
+  test('deletes exported files', async () => {
+    const clearFiles = jest.spyOn(app.device.files, 'clear');
+
+    await app.backup.eraseEverything();
+
+    expect(clearFiles).toHaveBeenCalled();
+  });
+
   test('cancels every notification', async () => {
     await app.backup.eraseEverything();
 
