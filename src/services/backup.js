@@ -14,6 +14,9 @@ function throwReadFailure(cause) {
   throw new Refusal('backup.readFailed', { cause });
 }
 
+// Without `fatal`, a file in another encoding would restore with its accented letters replaced.
+const decodeUtf8 = (bytes) => new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+
 export function createBackup(handed) {
   const { records, time, notices, plan, notes, notifications, account } = handed;
   const { files, photos, clock } = handed;
@@ -65,7 +68,7 @@ export function createBackup(handed) {
     const file = await files.pick().catch(throwReadFailure);
     if (!file) throw new Cancelled();
     if (file.size > MAX_BACKUP_BYTES) throw new Refusal('backup.tooLarge');
-    return file.text().catch(throwReadFailure);
+    return file.arrayBuffer().then(decodeUtf8).catch(throwReadFailure);
   }
 
   /** Merges a backup that the user selects. Resolves to the number of restored records. */

@@ -81,16 +81,13 @@ function createPhotos() {
   };
 }
 
-/** `shared` lists what was shared, and `toPick` is the text of the file that the user picks. */
+/** `shared` lists what was shared, and `toPick` is the content of the file that the user picks. */
 function createFiles() {
   const files = {
     shared: [],
     toPick: null,
     share: async (fileName, text) => files.shared.push({ fileName, text }),
-    async pick() {
-      const text = files.toPick;
-      return text === null ? null : { size: Buffer.byteLength(text), text: async () => text };
-    },
+    pick: async () => (files.toPick === null ? null : new Blob([files.toPick])),
     clear: async () => {},
   };
   return files;

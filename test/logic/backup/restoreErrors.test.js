@@ -47,7 +47,7 @@ describe('a restore changes nothing and names the cause for', () => {
   });
 
   test('a file over 200 MB', async () => {
-    app.device.files.pick = async () => ({ size: 200_000_001, text: rejectWithIoError });
+    app.device.files.pick = async () => ({ size: 200_000_001, arrayBuffer: rejectWithIoError });
 
     await expectFailureWithoutChanges(app.backup.restore(), /over 200 MB/);
   });
@@ -58,10 +58,16 @@ describe('a restore changes nothing and names the cause for', () => {
     await expectFailureWithoutChanges(app.backup.restore(), /couldn’t be read/);
   });
 
-  test('a file that cannot be read as text', async () => {
-    app.device.files.pick = async () => ({ size: 100, text: rejectWithIoError });
+  test('a file that cannot be read', async () => {
+    app.device.files.pick = async () => ({ size: 100, arrayBuffer: rejectWithIoError });
 
     await expectFailureWithoutChanges(app.backup.restore(), /couldn’t be read/);
+  });
+
+  test('a file that is not valid UTF-8', async () => {
+    const latin1Bytes = Buffer.from('{"app":"hearthday","version":1,"name":"Zoë"}', 'latin1');
+
+    await expectFailureWithoutChanges(restoreText(app, latin1Bytes), /UTF-8/);
   });
 
   test('a failed record write', async () => {
