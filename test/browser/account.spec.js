@@ -150,6 +150,7 @@ test('"Delete all data" while offline offers to wipe the device only', async ({ 
   await getTab(member.page, 'Settings').click();
   await clickButton(member.page, 'Delete all data');
   await clickDialogButton(member.page, 'Delete all data');
-  await clickDialogButton(member.page, 'Wipe this device');
+  await clickButton(member.page, 'Wipe this device only');
+  await clickDialogButton(member.page, 'Wipe this device only');
   await expect(getHeading(member.page, 'Welcome to Hearthday')).toBeVisible();
 });

@@ -20,7 +20,7 @@ const Panel = styled.ScrollView`
   background-color: ${color('card')};
 `;
 
-/** A panel over the screen, shown for as long as it is rendered. */
+/** A modal dialog, visible while it is mounted. */
 export default function Dialog({ title, onClose, children }) {
   const theme = useTheme();
   return (
@@ -28,6 +28,7 @@ export default function Dialog({ title, onClose, children }) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
       onRequestClose={onClose}
     >

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useHousehold } from '../../hooks/useHousehold';
@@ -6,39 +7,48 @@ import { buildDeletionQuestion } from '../../i18n/accountQuestions';
 import { wordError } from '../../i18n/errors';
 import { getAffectedMembers } from '../../rules/timetables';
 import { Refusal } from '../../utils/refusal';
+import Banner from '../common/Banner';
 import ListRow from '../common/ListRow';
 
 export default function DeleteAllDataRow() {
   const { t } = useTranslation();
-  const { backup, notices } = useServices();
+  const { backup } = useServices();
+  const [serverError, setServerError] = useState(null);
   const question = buildDeletionQuestion(
     'settings.data.deleteAll',
     useHousehold(getAffectedMembers),
   );
-
-  async function offerLocalDeletion(serverError) {
-    const isConfirmed = await notices.ask({
-      ...t('settings.data.deleteLocal', { returnObjects: true, reason: wordError(serverError) }),
-      destructive: true,
-    });
-    if (isConfirmed) await backup.eraseEverything({ deviceOnly: true });
-  }
+  const localQuestion = t('settings.data.deleteLocal', { returnObjects: true });
 
   const [deleteAllData] = useConfirmedAction(question, async () => {
     try {
       await backup.eraseEverything();
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
-      await offerLocalDeletion(error);
+      // A banner, not a second dialog: iOS drops a modal presented while another is closing.
+      setServerError(error);
     }
   });
+  const [deleteLocalData] = useConfirmedAction(localQuestion, () =>
+    backup.eraseEverything({ deviceOnly: true }),
+  );
 
   return (
-    <ListRow
-      icon="trash-outline"
-      tint="red"
-      title={question.confirmLabel}
-      onPress={deleteAllData}
-    />
+    <>
+      {serverError && (
+        <Banner
+          tint="red"
+          text={t('settings.data.deleteFailed', { reason: wordError(serverError) })}
+          action={{ label: localQuestion.confirmLabel, onPress: deleteLocalData }}
+          onDismiss={() => setServerError(null)}
+        />
+      )}
+      <ListRow
+        icon="trash-outline"
+        tint="red"
+        title={question.confirmLabel}
+        onPress={deleteAllData}
+      />
+    </>
   );
 }

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { Platform } from 'react-native';
 import { styled } from 'styled-components/native';
 import { t } from '../../i18n';
 import { formatTime, formatWeekday } from '../../i18n/format';
@@ -18,8 +19,9 @@ function HourCell({ timetableId, weekday, hour, height }) {
   const start = timeAt(hour * 60);
   return (
     <Cell
-      // Excluded from the tab order: the add button opens the same form in one tab stop.
+      // Skipped by keyboard and screen-reader navigation: the add button opens the same form.
       tabIndex={-1}
+      aria-hidden={Platform.OS !== 'web'}
       aria-label={t('timetable.addSlotAt', {
         day: formatWeekday(weekday, 'long'),
         time: formatTime(start),

@@ -26,11 +26,12 @@ export const settings = {
         'Every record, photo and reminder on this device is deleted, and so are the timetables you share. You leave those you joined. This can’t be undone.',
       confirmLabel: 'Delete all data',
     },
+    deleteFailed: 'Nothing on this device has been deleted. {{reason}}',
     deleteLocal: {
       title: 'Wipe this device only?',
       message:
-        'Nothing has been deleted yet. {{reason}}\n\nYou can wipe this device now. Shared timetables then stay on the server.',
-      confirmLabel: 'Wipe this device',
+        'Everything on this device is deleted, and shared timetables stay on the server. This can’t be undone.',
+      confirmLabel: 'Wipe this device only',
     },
   },
 };
