@@ -1,30 +1,29 @@
 /** Backup files: out through the share sheet, in through the document picker. */
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { ensureCacheDirectory } from './cacheDirectory';
 
-const getExportDirectory = () => new Directory(Paths.cache, 'exports');
-
-async function deleteExports() {
-  const directory = getExportDirectory();
-  if (directory.exists) directory.delete();
-}
+// Exported and picked backups stay in one directory, so that `clear` can delete them.
+const getBackupDirectory = () => ensureCacheDirectory('backups');
 
 export const files = {
   /** The file is kept until the next export: the receiving app may read it after this resolves. */
   async share(fileName, text) {
-    await deleteExports();
-    const file = new File(getExportDirectory(), fileName);
-    file.create({ intermediates: true });
+    await files.clear();
+    const file = new File(getBackupDirectory(), fileName);
     file.write(text);
     await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
   },
 
   async pick() {
-    // Any type: mail and cloud apps often hand a JSON file over as plain bytes.
-    const { assets } = await getDocumentAsync();
-    return assets ? new File(assets[0].uri) : null;
+    // No MIME filter: mail and cloud apps often report JSON as application/octet-stream.
+    const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
+    if (!assets) return null;
+    const file = new File(getBackupDirectory(), 'picked.json');
+    await new File(assets[0].uri).move(file, { overwrite: true });
+    return file;
   },
 
-  clear: deleteExports,
+  clear: async () => getBackupDirectory().delete(),
 };
