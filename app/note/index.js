@@ -14,16 +14,16 @@ export default function NotesScreen() {
   const notes = useRecords('notes');
   const sortedNotes = useMemo(() => [...notes].sort(compareNewestFirst), [notes]);
   const { width, fontScale } = useWindowDimensions();
-  const columnCount = width >= TWO_COLUMN_MIN_WIDTH * fontScale ? 2 : 1;
+  const hasTwoColumns = width >= TWO_COLUMN_MIN_WIDTH * fontScale;
 
   return (
     <ModuleListScreen
       moduleName="notes"
       formHref="/note/form"
       header={<NotificationsBanner needed={notes.some((note) => note.reminderAt !== null)} />}
-      columns={columnCount}
+      columns={hasTwoColumns ? 2 : 1}
       entries={sortedNotes}
-      renderItem={({ item }) => <NoteCard note={item} columnCount={columnCount} />}
+      renderItem={({ item }) => <NoteCard note={item} isHalfWidth={hasTwoColumns} />}
     />
   );
 }

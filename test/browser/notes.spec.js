@@ -45,6 +45,14 @@ test('ticking a checklist line on the card stores it', async ({ openApp }) => {
     .toMatchObject([{ checklist: [{ done: false }, { done: true }] }]);
 });
 
+test('notes are visible in the single-column layout', async ({ openApp }) => {
+  const page = await openApp('/note', {
+    household: { notes: [{ text: 'Shoe sizes' }] },
+    viewport: { width: 260, height: 600 },
+  });
+  await expect(getText(page, 'Shoe sizes')).toBeInViewport({ ratio: 1 });
+});
+
 test('a note with a reminder for today is listed on Today', async ({ openApp }) => {
   const page = await openApp('/');
   await clickButton(page, 'Add');

@@ -18,11 +18,10 @@ import NotePhoto from './NotePhoto';
 
 const PREVIEW_LINE_COUNT = 4;
 const THUMBNAIL_STYLE = { aspectRatio: 4 / 3 };
+// `maxWidth` keeps a card that is alone in its row to one column.
+const HALF_WIDTH_STYLE = { flex: 1, maxWidth: '50%' };
 
-// The maximum width keeps a card that is alone in its row to one column.
 const GridCell = styled.View`
-  flex: 1;
-  max-width: ${({ $columnCount }) => 100 / $columnCount}%;
   overflow: hidden;
   border-radius: ${radius('md')};
   background-color: ${color('card')};
@@ -36,7 +35,7 @@ const Body = styled(Column)`
   padding: ${space('md')};
 `;
 
-function NoteCard({ note, columnCount }) {
+function NoteCard({ note, isHalfWidth }) {
   const { t } = useTranslation();
   const { notes, notices } = useServices();
   const today = useToday();
@@ -45,7 +44,7 @@ function NoteCard({ note, columnCount }) {
   const openNote = () => router.navigate(LINKS.note(note.id));
 
   return (
-    <GridCell $columnCount={columnCount}>
+    <GridCell style={isHalfWidth && HALF_WIDTH_STYLE}>
       <OpenArea $fillsCard={lines.length === 0} onPress={openNote}>
         {note.photoPath && <NotePhoto photoPath={note.photoPath} style={THUMBNAIL_STYLE} />}
         <Body $gap="sm">
