@@ -34,13 +34,13 @@ export default function GiftsScreen() {
     [isGrouped, matches],
   );
 
-  function showGiftsOf(person) {
+  function showPersonGifts(person) {
     setQuery(person);
     setIsGrouped(false);
   }
 
   const renderTotals = ({ item }) => (
-    <PersonTotalsCard totals={item} onPress={() => showGiftsOf(item.person)} />
+    <PersonTotalsCard totals={item} onPress={() => showPersonGifts(item.person)} />
   );
 
   const groupingToggle = (

@@ -22,7 +22,7 @@ export default function RecentChangesScreen() {
     async () => (timetable?.shared ? sharing.fetchRecentChanges(timetable.id) : []),
     [sharing, timetable],
   );
-  const { value: changes = [], error, isLoading, reload } = useAsyncValue(fetchChanges);
+  const { value: changes = [], error, isLoading, reloadValue } = useAsyncValue(fetchChanges);
   const screenProps = { parent: '/timetable', title: t('timetable.changes.title') };
 
   if (!timetable) return <NotFound />;
@@ -39,7 +39,7 @@ export default function RecentChangesScreen() {
     tint: 'red',
     title: t('timetable.changes.errorTitle'),
     message: wordError(error),
-    action: { label: t('common.retry'), onPress: reload },
+    action: { label: t('common.retry'), onPress: reloadValue },
   };
   const emptyState = {
     icon: 'time-outline',

@@ -49,5 +49,5 @@ export const pickPhoto = async (source) =>
   );
 
 /** The photo that was being picked when Android closed the app to free memory, or null. */
-export const pendingPhoto = async () =>
+export const getPendingPhoto = async () =>
   processPickerResult(await ImagePicker.getPendingResultAsync());

@@ -27,4 +27,4 @@ export async function pickPhoto(source) {
 }
 
 // A page stays open behind its file dialog, so no photo is ever left waiting.
-export const pendingPhoto = async () => null;
+export const getPendingPhoto = async () => null;

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 
 /**
- * Calls the async `loadValue` on mount, on `reload()` and whenever its identity changes, so pass a
- * memoized function. Returns `{value, error, isLoading, reload}`; a superseded result is ignored.
+ * Calls the async `loadValue` on mount, on `reloadValue()` and whenever its identity changes, so pass a
+ * memoized function. Returns `{value, error, isLoading, reloadValue}`; a superseded result is ignored.
  */
 export function useAsyncValue(loadValue) {
   const [reloadCount, setReloadCount] = useState(0);
@@ -19,10 +19,10 @@ export function useAsyncValue(loadValue) {
     };
   }, [loadValue, reloadCount]);
 
-  function reload() {
+  function reloadValue() {
     setResult(null);
     setReloadCount(reloadCount + 1);
   }
 
-  return { ...result, isLoading: result === null, reload };
+  return { ...result, isLoading: result === null, reloadValue };
 }

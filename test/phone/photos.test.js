@@ -1,7 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { newId } from '../../src/device/newId';
-import { pendingPhoto, pickPhoto } from '../../src/device/photoPicker';
+import { getPendingPhoto, pickPhoto } from '../../src/device/photoPicker';
 import { photos } from '../../src/device/photos';
 import { PERMISSION_DENIED, nativeState } from '../support/phone/nativeModules';
 
@@ -133,6 +133,6 @@ describe('photo picker', () => {
 
   test('recovers a photo taken while Android destroyed the activity', async () => {
     nativeState.pendingPickerResult = createPickerResult('3000x4000 jpeg');
-    expect(readImage(await pendingPhoto())).toBe('1200x1600 jpeg');
+    expect(readImage(await getPendingPhoto())).toBe('1200x1600 jpeg');
   });
 });

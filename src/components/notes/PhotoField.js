@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from 'styled-components/native';
-import { pendingPhoto, pickPhoto } from '../../device/photoPicker';
+import { getPendingPhoto, pickPhoto } from '../../device/photoPicker';
 import { useAction } from '../../hooks/useAction';
 import { wordError } from '../../i18n/errors';
 import Button from '../common/Button';
@@ -24,7 +24,7 @@ export default function PhotoField({ form }) {
   }, setPickError);
 
   // Android may kill the app while the camera is open; the photo is then delivered on restart.
-  const attachPendingPhoto = useEffectEvent(() => attachPhoto(pendingPhoto));
+  const attachPendingPhoto = useEffectEvent(() => attachPhoto(getPendingPhoto));
   useEffect(() => {
     attachPendingPhoto();
   }, []);

@@ -28,7 +28,7 @@ export default function PlusOffer() {
     setPendingCall(null);
   }
 
-  if (offer.isLoading) return <StoreProgress onRetry={offer.reload} />;
+  if (offer.isLoading) return <StoreProgress onRetry={offer.reloadValue} />;
   if (pendingCall === 'purchase') return <StoreProgress onRetry={purchasePlus} />;
   if (pendingCall === 'restore') return <StoreProgress onRetry={restorePurchase} />;
   if (offer.error) {
@@ -36,7 +36,7 @@ export default function PlusOffer() {
       <Banner
         tint="red"
         text={wordError(offer.error)}
-        action={{ label: t('common.retry'), onPress: offer.reload }}
+        action={{ label: t('common.retry'), onPress: offer.reloadValue }}
       />
     );
   }
