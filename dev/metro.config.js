@@ -1,8 +1,8 @@
 import { dirname } from 'node:path';
-import { getDefaultConfig } from 'expo/metro-config.js';
+import { createMetroConfig } from '../metro.config.js';
 
 export default {
-  ...getDefaultConfig(import.meta.dirname),
-  // The app's source lies outside this project's folder.
+  ...createMetroConfig(import.meta.dirname),
+  // The app's source is outside this project's root directory.
   watchFolders: [dirname(import.meta.dirname)],
 };
