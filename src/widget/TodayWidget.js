@@ -1,4 +1,7 @@
 /** The widget's view. The library calls it as a plain function, so there are no hooks or context. */
+// React Compiler would add a hook call to each component.
+'use no memo';
+
 import { FlexWidget, ListWidget, TextWidget } from 'react-native-android-widget';
 import { t } from '../i18n';
 
