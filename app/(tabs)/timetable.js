@@ -54,7 +54,7 @@ export default function TimetableScreen() {
         />
         <SyncStatus />
       </Header>
-      <WeekGrid key={timetable.id} timetable={timetable} />
+      <WeekGrid key={timetable.id} timetableId={timetable.id} slots={timetable.slots} />
       <AddButton wide label={t('timetable.slot.add')} onPress={() => openNewSlot(timetable.id)} />
     </Screen>
   );

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+import isEqual from 'react-fast-compare';
 import { styled } from 'styled-components/native';
 import { color } from '../../theme/tokens';
 import CurrentTimeLine from './CurrentTimeLine';
@@ -10,15 +12,7 @@ const Container = styled.View`
 `;
 
 /** One day of the grid: a cell per hour, with the day's `blocks` positioned over the cells. */
-export default function DayColumn({
-  timetableId,
-  weekday,
-  blocks,
-  hours,
-  hourHeight,
-  width,
-  isToday,
-}) {
+function DayColumn({ timetableId, weekday, blocks, hours, hourHeight, width, isToday }) {
   const getOffset = (minute) => (minute / 60 - hours[0]) * hourHeight;
 
   return (
@@ -44,3 +38,5 @@ export default function DayColumn({
     </Container>
   );
 }
+
+export default memo(DayColumn, isEqual);

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import isEqual from 'react-fast-compare';
 import { useWindowDimensions } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 import { formatBareTime } from '../../i18n/format';
@@ -78,4 +79,4 @@ function SlotBlock({ slot, top, height, laneIndex, laneCount }) {
   );
 }
 
-export default memo(SlotBlock);
+export default memo(SlotBlock, isEqual);

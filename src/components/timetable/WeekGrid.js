@@ -1,4 +1,5 @@
-import { useMemo, useRef, useState } from 'react';
+import { memo, useMemo, useRef, useState } from 'react';
+import isEqual from 'react-fast-compare';
 import { Animated, Platform, ScrollView, useWindowDimensions } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 import { useToday } from '../../hooks/useToday';
@@ -21,11 +22,11 @@ const Container = styled.View`
 `;
 
 /** Monday to Sunday by hour. A grid wider than the window scrolls horizontally. */
-export default function WeekGrid({ timetable }) {
+function WeekGrid({ timetableId, slots }) {
   const { size, space } = useTheme();
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const currentWeekday = weekdayOf(useToday());
-  const layout = useMemo(() => computeWeekLayout(timetable.slots), [timetable.slots]);
+  const layout = useMemo(() => computeWeekLayout(slots), [slots]);
   const { axisWidth, hourHeight, dayWidths } = useMemo(
     () => computeGridSizes(layout, fontScale),
     [layout, fontScale],
@@ -41,7 +42,7 @@ export default function WeekGrid({ timetable }) {
 
   const days = layout.days.map((day, index) => ({
     ...day,
-    timetableId: timetable.id,
+    timetableId,
     width: dayWidths[index],
     isToday: day.weekday === currentWeekday,
   }));
@@ -88,3 +89,6 @@ export default function WeekGrid({ timetable }) {
     </Container>
   );
 }
+
+// Each sync response yields new slot objects, mostly unchanged, so props are compared by value.
+export default memo(WeekGrid, isEqual);
