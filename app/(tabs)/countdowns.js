@@ -71,6 +71,8 @@ export default function CountdownsScreen() {
       entries={matches}
       keyOf={idOf}
       renderItem={renderItem}
+      query={query}
+      visibleRowCount={7}
       filtered={countdowns.length > 0}
       add={{ label: t('countdowns.add'), onPress: () => router.navigate('/countdown/form') }}
       empty={{

@@ -80,6 +80,8 @@ export default function GiftsScreen() {
       formHref="/gift/form"
       actions={hasGifts && groupingToggle}
       header={hasGifts && filters}
+      query={query}
+      visibleRowCount={6}
       filtered={hasGifts}
       entries={entries}
       keyOf={isGrouped ? getTotalsKey : undefined}

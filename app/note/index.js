@@ -22,6 +22,7 @@ export default function NotesScreen() {
       formHref="/note/form"
       header={<NotificationsBanner needed={notes.some((note) => note.reminderAt !== null)} />}
       columns={hasTwoColumns ? 2 : 1}
+      visibleRowCount={4}
       entries={sortedNotes}
       renderItem={({ item }) => <NoteCard note={item} isHalfWidth={hasTwoColumns} />}
     />

@@ -10,6 +10,7 @@ export default function RoutinesScreen() {
     <ModuleListScreen
       moduleName="routines"
       formHref="/routine/form"
+      visibleRowCount={5}
       entries={routines}
       renderItem={renderRoutine}
     />

@@ -1,21 +1,21 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { memoizePerRecord } from '../utils/memoize';
 import { searchKey } from '../utils/text';
 
-const searchKeyOf = memoizePerRecord((entry, textOf) => searchKey(textOf(entry)));
+const getSearchKey = memoizePerRecord((entry, getText) => searchKey(getText(entry)));
 
-/** Narrows `entries` to those whose text has every word typed. Declare `textOf` outside render. */
-export function useSearch(entries, textOf) {
+/** Filters `entries` to those whose text has every word of `query`. `getText` must be stable. */
+export function useSearch(entries, getText) {
   const [query, setQuery] = useState('');
-  const wanted = searchKey(useDeferredValue(query));
+  const normalizedQuery = searchKey(query);
 
   const matches = useMemo(() => {
-    if (wanted === '') return entries;
-    const words = wanted.split(' ');
+    if (normalizedQuery === '') return entries;
+    const words = normalizedQuery.split(' ');
     return entries.filter((entry) =>
-      words.every((word) => searchKeyOf(entry, textOf).includes(word)),
+      words.every((word) => getSearchKey(entry, getText).includes(word)),
     );
-  }, [entries, textOf, wanted]);
+  }, [entries, getText, normalizedQuery]);
 
   return { query, setQuery, matches };
 }

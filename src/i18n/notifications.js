@@ -1,5 +1,5 @@
 /** Words for a planned notification, as of the day on which it fires. */
-import { standingOf } from '../rules/countdowns';
+import { computeStanding } from '../rules/countdowns';
 import { timePart } from '../utils/days';
 import { dLabel, yearsLabel } from './countdowns';
 import { formatDay, formatTime } from './format';
@@ -13,7 +13,7 @@ const WORDS = {
     body: t('notifications.reminder', { time: formatTime(timePart(start)) }),
   }),
   countdown(countdown, day) {
-    const standing = standingOf(countdown, day);
+    const standing = computeStanding(countdown, day);
     return {
       title: countdown.title,
       body: joinParts(

@@ -41,12 +41,15 @@ export function nextMilestone(date, today) {
  * Where a countdown stands on `today`: the `date` it counts to, the `days` left (negative once
  * past) and, where it is known, the age or anniversary number reached in `years`.
  */
-export const standingOf = memoizePerRecord((countdown, today) => {
+export function computeStanding(countdown, today) {
   const date = countdown.repeatYearly ? anniversaryFrom(countdown.date, today) : countdown.date;
   const years = yearOf(date) - yearOf(countdown.date);
-  const numbered = years > 0 && countsYears(countdown.category) && !countdown.yearUnknown;
-  return { countdown, date, days: dayGap(today, date), years: numbered ? years : null };
-});
+  const isNumbered = years > 0 && countsYears(countdown.category) && !countdown.yearUnknown;
+  return { countdown, date, days: dayGap(today, date), years: isNumbered ? years : null };
+}
+
+/** Caches one day per countdown. For any day but today, call `computeStanding`. */
+export const standingOf = memoizePerRecord(computeStanding);
 
 const byNearness = (a, b) =>
   Number(a.days < 0) - Number(b.days < 0) ||

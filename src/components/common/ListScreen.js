@@ -1,5 +1,6 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Platform } from 'react-native';
+import { FlatList, Platform, useWindowDimensions } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 import { space } from '../../theme/tokens';
 import AddButton from './AddButton';
@@ -7,6 +8,8 @@ import Column from './Column';
 import { contentStyle } from './contentStyle';
 import EmptyState from './EmptyState';
 import Screen from './Screen';
+
+const PHONE_WINDOW_HEIGHT = 844;
 
 const Header = styled(Column)`
   padding-bottom: ${space('md')};
@@ -23,6 +26,9 @@ const getEntryId = (entry) => entry.id;
 /**
  * A `Screen` with a virtualised list of `entries`. `add` is `{label, onPress}` and `empty` holds
  * an `EmptyState`'s props. With `filtered`, an empty list means that nothing matched.
+ *
+ * On mount and when the search `query` changes, only the visible rows render before the first
+ * paint. `visibleRowCount` is their number in a window of PHONE_WINDOW_HEIGHT.
  */
 export default function ListScreen({
   entries,
@@ -34,11 +40,18 @@ export default function ListScreen({
   add,
   empty,
   filtered,
+  query,
+  visibleRowCount = 8,
   ...screen
 }) {
   const { t } = useTranslation();
   const theme = useTheme();
   const isEmpty = entries.length === 0 && !filtered;
+
+  const { height: windowHeight } = useWindowDimensions();
+  const firstPageRowCount = Math.ceil((visibleRowCount * windowHeight) / PHONE_WINDOW_HEIGHT);
+  const isQuerySettled = useDeferredValue(query) === query;
+  const listEntries = isQuerySettled ? entries : entries.slice(0, firstPageRowCount * columns);
 
   const placeholder = isEmpty ? (
     <EmptyState action={add && { icon: 'add', ...add }} {...empty} />
@@ -56,12 +69,12 @@ export default function ListScreen({
       <Column $grow>
         <FlatList
           key={columns}
-          data={entries}
+          data={listEntries}
           renderItem={renderItem}
           keyExtractor={keyOf}
           numColumns={columns}
           columnWrapperStyle={columns > 1 ? { gap: theme.space.sm } : undefined}
-          initialNumToRender={8}
+          initialNumToRender={firstPageRowCount}
           windowSize={5}
           strictMode
           keyboardShouldPersistTaps="handled"

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { Suspense, lazy, memo } from 'react';
+import { memo } from 'react';
 import { styled, useTheme } from 'styled-components/native';
 import { dLabel, milestoneLabel, spokenLabel, yearsLabel } from '../../i18n/countdowns';
 import { formatDay } from '../../i18n/format';
@@ -9,9 +9,7 @@ import Column from '../common/Column';
 import IconTile from '../common/IconTile';
 import Tappable from '../common/Tappable';
 import Text from '../common/Text';
-
-// Reanimated is a third of the web bundle, so it loads on demand. Offline, the glow is skipped.
-const CardGlow = lazy(() => import('./CardGlow').catch(() => ({ default: () => null })));
+import DeferredCardGlow from './DeferredCardGlow';
 
 const Surface = styled(Tappable)`
   flex-direction: row;
@@ -53,13 +51,11 @@ function CountdownCard({ standing, today, justSaved }) {
       onPress={() => router.navigate(`/countdown/form?id=${countdown.id}`)}
     >
       {(days === 0 || justSaved) && (
-        <Suspense>
-          <CardGlow
-            key={countdown.updatedAt}
-            color={colors[tones.glow]}
-            pulses={days === 0 ? 3 : 1}
-          />
-        </Suspense>
+        <DeferredCardGlow
+          key={countdown.updatedAt}
+          color={colors[tones.glow]}
+          pulses={days === 0 ? 3 : 1}
+        />
       )}
       <IconTile {...COUNTDOWN_LOOKS[countdown.category]} />
       <Column $grow>
