@@ -36,7 +36,6 @@ export default function ListScreen({
   keyOf = getEntryId,
   columns = 1,
   header,
-  footer,
   add,
   empty,
   filtered,
@@ -82,7 +81,6 @@ export default function ListScreen({
           keyboardDismissMode={Platform.select({ native: 'on-drag' })}
           ItemSeparatorComponent={Separator}
           ListHeaderComponent={header ? <Header $gap="sm">{header}</Header> : null}
-          ListFooterComponent={footer}
           ListEmptyComponent={placeholder}
           contentContainerStyle={{
             ...contentStyle(theme),
