@@ -3,7 +3,6 @@ import { WorkSans_600SemiBold } from '@expo-google-fonts/work-sans/600SemiBold';
 import { WorkSans_700Bold } from '@expo-google-fonts/work-sans/700Bold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
-import { Platform } from 'react-native';
 import { FONTS } from '../theme';
 
 const SOURCES = {
@@ -13,8 +12,8 @@ const SOURCES = {
   ...Ionicons.font,
 };
 
-/** Loads the fonts, and says whether text can be drawn. A browser swaps them in by itself. */
+/** Returns true once the fonts have loaded, or have failed and the system font applies. */
 export function useAppFonts() {
-  const [loaded, error] = useFonts(SOURCES);
-  return loaded || Boolean(error) || Platform.OS === 'web';
+  const [isLoaded, error] = useFonts(SOURCES);
+  return isLoaded || Boolean(error);
 }
