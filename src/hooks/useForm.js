@@ -32,6 +32,7 @@ export function useForm({
   const [failure, setFailure] = useState(null);
   const [completion, setCompletion] = useState(null);
   const [inputsByName] = useState(() => new Map());
+  const [handlersByName] = useState(() => new Map());
   const isCompleted = useRef(false);
 
   const isDirty = Object.keys(values).some(
@@ -88,6 +89,17 @@ export function useForm({
     );
   }
 
+  // A field's handlers keep their identity, so a change to one field does not re-render the rest.
+  function getFieldHandlers(name) {
+    if (!handlersByName.has(name)) {
+      handlersByName.set(name, {
+        onChange: (value) => setFields({ [name]: value }),
+        inputRef: (input) => void inputsByName.set(name, input),
+      });
+    }
+    return handlersByName.get(name);
+  }
+
   return {
     values,
     hasFieldErrors: Object.keys(errors).length > 0,
@@ -102,8 +114,7 @@ export function useForm({
     field: (name) => ({
       value: values[name],
       error: errors[name],
-      onChange: (value) => setFields({ [name]: value }),
-      inputRef: (input) => void inputsByName.set(name, input),
+      ...getFieldHandlers(name),
     }),
   };
 }

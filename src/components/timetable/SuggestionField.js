@@ -1,10 +1,12 @@
+import { memo } from 'react';
+import isEqual from 'react-fast-compare';
 import { filterSuggestions } from '../../rules/slotForm';
 import Chip from '../common/Chip';
 import ChipRow from '../common/ChipRow';
 import TextField from '../common/fields/TextField';
 
 /** A `TextField` that lists the matching `candidates` as chips under the input. */
-export default function SuggestionField({ candidates, ...fieldProps }) {
+function SuggestionField({ candidates, ...fieldProps }) {
   const { value, onChange } = fieldProps;
   const suggestions = filterSuggestions(candidates, value);
   return (
@@ -24,3 +26,6 @@ export default function SuggestionField({ candidates, ...fieldProps }) {
     </TextField>
   );
 }
+
+// `candidates` is a new array on each render of the form, so props are compared by value.
+export default memo(SuggestionField, isEqual);
