@@ -14,11 +14,13 @@ const DATE_STYLES = {
 
 let locale = {};
 const formatters = new Map();
+const formattedTimes = new Map();
 
 /** Takes the device's `{tag, uses24HourClock}`. Until then the engine's own locale applies. */
 export function setFormatLocale(deviceLocale) {
   locale = deviceLocale;
   formatters.clear();
+  formattedTimes.clear();
 }
 
 // Making a formatter costs about a hundred times as much as using one.
@@ -43,8 +45,14 @@ export const formatDay = (day, style = 'full') =>
 export const formatWeekday = (weekday, width = 'short') =>
   formatDay(addDays(A_SUNDAY, weekday), `${width}Weekday`);
 
-export const formatTime = (time) =>
-  clockFormatter('time', { minute: '2-digit' }).format(timeAsUtcDate(time));
+/** Cached, because the week grid formats the same few times for every slot and cell. */
+export function formatTime(time) {
+  if (!formattedTimes.has(time)) {
+    const timeFormatter = clockFormatter('time', { minute: '2-digit' });
+    formattedTimes.set(time, timeFormatter.format(timeAsUtcDate(time)));
+  }
+  return formattedTimes.get(time);
+}
 
 /** A time without its AM or PM, for where its place on the timetable tells which. */
 export const formatBareTime = (time) => formatTime(time).replace(/^\P{Nd}+|\P{Nd}+$/gu, '');

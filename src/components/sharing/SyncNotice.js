@@ -1,3 +1,5 @@
+import { memo } from 'react';
+import isEqual from 'react-fast-compare';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import { formatSyncNotice } from '../../i18n/syncNotices';
@@ -7,7 +9,7 @@ import Text from '../common/Text';
 const REMOTE_CHANGE_STYLE = { icon: 'sync', tint: 'blue' };
 
 /** One entry of `getSyncNotices`, displayed until the user dismisses or retries it. */
-export default function SyncNotice({ notice }) {
+function SyncNotice({ notice }) {
   const { sharing } = useServices();
   const { title, message, actionLabel } = formatSyncNotice(notice);
   const [dismissNotice] = useAction(() => sharing.dismissNotices([notice]));
@@ -27,3 +29,6 @@ export default function SyncNotice({ notice }) {
     />
   );
 }
+
+// `getSyncNotices` rebuilds every notice object on each sync response.
+export default memo(SyncNotice, isEqual);

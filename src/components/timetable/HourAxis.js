@@ -1,3 +1,5 @@
+import { memo } from 'react';
+import isEqual from 'react-fast-compare';
 import { Animated } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { formatHour } from '../../i18n/format';
@@ -5,7 +7,7 @@ import { timeAt } from '../../utils/days';
 import Text from '../common/Text';
 
 /** The hour labels. Translating by `scrollX` pins them to the left edge as the grid scrolls. */
-export default function HourAxis({ hours, hourHeight, width, scrollX }) {
+function HourAxis({ hours, hourHeight, width, scrollX }) {
   const backgroundColor = useTheme().colors.card;
   return (
     <Animated.View
@@ -26,3 +28,5 @@ export default function HourAxis({ hours, hourHeight, width, scrollX }) {
     </Animated.View>
   );
 }
+
+export default memo(HourAxis, isEqual);

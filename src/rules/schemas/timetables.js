@@ -12,9 +12,11 @@ import { memoizePerRecord } from '../../utils/memoize';
 import { onlyIdSchema } from './device';
 import { stampSchema } from './fields';
 
-// A replica is rewritten for every response. This schema validates each slot object once and does
-// not copy it, so unchanged slots keep their identity.
-const cachedSlotSchema = v.custom(memoizePerRecord((slot) => v.is(slotSchema, slot)));
+// A replica is rewritten for every response. A cached schema validates each object once and does
+// not copy it, so unchanged slots and edits keep their identity.
+const createCachedSchema = (schema) => v.custom(memoizePerRecord((value) => v.is(schema, value)));
+
+const cachedSlotSchema = createCachedSchema(slotSchema);
 
 /** A timetable as the server sends it. */
 export const snapshotSchema = v.object({
@@ -85,7 +87,7 @@ export const TIMETABLE_SCHEMAS = {
       uid: v.string(),
       uploadPending: v.boolean(),
       snapshot: v.object({ ...snapshotSchema.entries, slots: v.array(cachedSlotSchema) }),
-      queue: v.array(editSchema),
+      queue: v.array(createCachedSchema(editSchema)),
       notices: v.array(noticeSchema),
     }),
   },
