@@ -104,6 +104,23 @@ test('search ignores case and accents', async ({ openApp }) => {
   await expect(getCard(page, 'Zoë')).toBeVisible();
 });
 
+test('search lists the matches below the visible rows too', async ({ openApp }) => {
+  const countdowns = Array.from({ length: 12 }, (_, index) => ({
+    ...TRIP,
+    title: `Lisbon ${index + 1}`,
+  }));
+  const page = await openApp('/countdowns', { household: { countdowns } });
+  await fillFields(page, { 'Search countdowns': 'Lisbon' });
+  await expect(getCard(page, 'Lisbon')).toHaveCount(12);
+});
+
+test('a card glows on D-Day', async ({ openApp }) => {
+  const page = await openApp('/countdowns', {
+    household: { countdowns: [{ ...TRIP, date: TODAY }] },
+  });
+  await expect(getCard(page, 'Lisbon').getByTestId('card-glow')).toBeAttached();
+});
+
 test('a category chip filters the list', async ({ openApp }) => {
   const page = await openApp('/countdowns', { household: { countdowns: [TRIP, BIRTHDAY] } });
   await getRadio(page, 'Trip').click();
