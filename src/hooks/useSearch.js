@@ -1,6 +1,8 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { memoizePerRecord } from '../utils/memoize';
 import { searchKey } from '../utils/text';
+
+const INDEX_DELAY_MS = 200;
 
 const getSearchKey = memoizePerRecord((entry, getText) => searchKey(getText(entry)));
 
@@ -8,6 +10,13 @@ const getSearchKey = memoizePerRecord((entry, getText) => searchKey(getText(entr
 export function useSearch(entries, getText) {
   const [query, setQuery] = useState('');
   const normalizedQuery = searchKey(query);
+
+  // Caches every entry's key after the list is painted, so that the first keystroke only filters.
+  useEffect(() => {
+    const indexEntries = () => entries.forEach((entry) => getSearchKey(entry, getText));
+    const timer = setTimeout(indexEntries, INDEX_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [entries, getText]);
 
   const matches = useMemo(() => {
     if (normalizedQuery === '') return entries;
