@@ -32,7 +32,7 @@ export default function TimetableScreen() {
       inTabs
       wide
       title={t('timetable.title')}
-      actions={<TimetableActions timetable={timetable} />}
+      actions={<TimetableActions id={timetable.id} isShared={timetable.shared} />}
     >
       <Header
         contentContainerStyle={{

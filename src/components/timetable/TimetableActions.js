@@ -6,15 +6,14 @@ import Button from '../common/Button';
 import IconButton from '../common/IconButton';
 import LinkMenu from '../common/LinkMenu';
 
-/** The title bar's Share button and options menu for `timetable`. */
-export default function TimetableActions({ timetable }) {
+/** The title bar's Share button and options menu for the timetable `id`. */
+export default function TimetableActions({ id, isShared }) {
   const { t } = useTranslation();
   const { role } = useSettings();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const { id, shared } = timetable;
 
   const menuLinks = [
-    shared && {
+    isShared && {
       href: `/timetable/changes?id=${id}`,
       title: t('timetable.changes.title'),
       icon: 'time-outline',

@@ -19,6 +19,8 @@ export function createWorker(context, timetableId) {
   async function flushQueue() {
     while (hasPendingRequests()) {
       await replicator.sendNextRequest();
+      // Clears `status.offline` at the first response, not at the end of a long queue.
+      connectivity.recordSuccess(job);
       isPullRequired = true;
     }
   }

@@ -54,6 +54,18 @@ describe('while offline', () => {
     expect(fixture.getStatus().offline).toBe(false);
   });
 
+  test('the offline status clears before the whole queue is sent', async () => {
+    await fixture.updateSlot({ place: 'Hall' });
+    await fixture.updateSlot({ place: 'Gym' });
+    fixture.api.overrideRoute(PUT_ROUTE, (forwardRequest, { body }) =>
+      body.place === 'Hall' ? forwardRequest() : new Promise(() => {}),
+    );
+    await fixture.setOnline(true);
+
+    expect(countPendingEdits(fixture.app.household())).toBe(1);
+    expect(fixture.getStatus().offline).toBe(false);
+  });
+
   test('returning to the foreground skips the backoff', async () => {
     await fixture.updateSlot({ place: 'Hall' });
     await fixture.setForeground(false);
