@@ -8,7 +8,7 @@ import {
 } from './support/locators.js';
 import { editPianoSlot, expect, getPianoBlock, setOffline, test } from './support/sharing.js';
 
-const SPEC_SYNC_TIMEOUT_MS = 5000;
+const MAX_SYNC_DELAY_MS = 5000;
 
 /** Both edit the pickup time offline. Sam edits later and reconnects first, so Alex's edit loses. */
 async function createPickupConflict({ owner, member }) {
@@ -26,7 +26,7 @@ test('Acceptance 8: a member’s pickup change reaches the owner within 5 s, wit
   member,
 }) => {
   await editPianoSlot(member.page, { 'Pickup time': '16:30' });
-  await expect(getPianoBlock(owner.page)).toContainText('4:30', { timeout: SPEC_SYNC_TIMEOUT_MS });
+  await expect(getPianoBlock(owner.page)).toContainText('4:30', { timeout: MAX_SYNC_DELAY_MS });
   await expect
     .poll(() => getNotificationTexts(owner.page))
     .toEqual([expect.stringMatching(/Sam changed Piano on Monday: pickup 4:00\sPM → 4:30\sPM/)]);
