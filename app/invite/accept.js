@@ -10,10 +10,8 @@ import { useCompleteOnboarding } from '../../src/hooks/useCompleteOnboarding';
 import { useForm } from '../../src/hooks/useForm';
 import { useServices } from '../../src/hooks/useServices';
 import { useIsSignedIn } from '../../src/hooks/useSharing';
-import { inviteInputSchema } from '../../src/rules/invites';
+import { inviteFormSchema } from '../../src/rules/invites';
 import { LINKS } from '../../src/rules/links';
-
-const inviteFormSchema = v.object({ code: inviteInputSchema });
 
 /** Clears the stack first, so that Back cannot return to onboarding. */
 function openTimetable(timetableId) {

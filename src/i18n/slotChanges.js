@@ -2,13 +2,14 @@
 import { changedFields } from '@hearthday/protocol';
 import { formatTime, formatWeekday } from './format';
 import { t } from './index';
+import { formatTimeRange } from './slots';
 
 /** Formatters by display field, in display order. `times` combines `start` and `end`. */
 const FIELD_FORMATTERS = {
   pickupTime: ({ pickupTime }) => pickupTime && formatTime(pickupTime),
   pickupBy: ({ pickupBy }) => pickupBy,
   weekday: ({ weekday }) => formatWeekday(weekday, 'long'),
-  times: ({ start, end }) => t('sync.times', { start: formatTime(start), end: formatTime(end) }),
+  times: formatTimeRange,
   place: ({ place }) => place,
   subject: ({ subject }) => subject,
   kind: ({ kind }) => t(`sync.kinds.${kind}`),

@@ -21,6 +21,8 @@ export const inviteInputSchema = v.pipe(
   inviteCodeSchema,
 );
 
+export const inviteFormSchema = v.object({ code: inviteInputSchema });
+
 export const buildInviteLink = (code) => `hearthday://invite/accept?code=${formatInviteCode(code)}`;
 
 /** Returns the timetable's invite if it is unexpired at `now` (epoch milliseconds), else null. */

@@ -9,7 +9,7 @@ import { weekdaysSchema } from './schemas/fields';
 const DEFAULT_DURATION_MINUTES = 60;
 const MAX_SUGGESTION_COUNT = 8;
 
-export const editSlotFormSchema = slotSchemaWith({});
+export const slotFieldsSchema = slotSchemaWith({});
 
 /** A new slot has `weekdays` instead of `weekday`: one slot is created for each. */
 export const newSlotFormSchema = slotSchemaWith({

@@ -2,6 +2,7 @@
 import { displayNameSchema, emailSchema, signInCodeSchema } from '@hearthday/protocol';
 import * as v from 'valibot';
 import { getAccount } from '../rules/account';
+import { displayNameFormSchema } from '../rules/schemas/account';
 import { buildDeleteAccountChange, buildSignOutChange } from '../rules/timetableTransitions';
 import { Refusal } from '../utils/refusal';
 import { attachErrorToField, ignoreNotFound } from './sync/apiError';
@@ -9,7 +10,6 @@ import { writeCredentials } from './sync/credentials';
 import { parseInput } from './sync/parseInput';
 
 const codeRequestSchema = v.object({ email: emailSchema });
-const nameSchema = v.object({ name: displayNameSchema });
 const signInSchema = v.object({
   email: emailSchema,
   code: signInCodeSchema,
@@ -70,7 +70,7 @@ export function createAccount({ api, engine, records, status, tokenStore, newId 
     /** Updates the display name. Requires a connection. */
     async updateName(name) {
       const client = api.createClient();
-      const user = await client.updateAccount(parseInput(nameSchema, { name }));
+      const user = await client.updateAccount(parseInput(displayNameFormSchema, { name }));
       await records.change((household) => {
         if (!client.isCurrentSession(household)) return null;
         return { put: { accounts: [{ ...getAccount(household), name: user.name }] } };

@@ -57,5 +57,5 @@ export function createServices(dependencies) {
     return () => stops.forEach((stop) => stop());
   }
 
-  return { ...services, start };
+  return { ...services, clock: dependencies.clock, start };
 }

@@ -2,17 +2,14 @@
  * Invites, members, change history and sync notices. Operations that call the server throw a
  * `Refusal` when signed out or offline.
  */
-import * as v from 'valibot';
 import { getServerTime } from '../rules/account';
-import { getActiveInvite, inviteInputSchema } from '../rules/invites';
+import { getActiveInvite, inviteFormSchema } from '../rules/invites';
 import { hasChangedFields } from '../rules/replicas';
 import { buildDismissChange, getSyncNotices } from '../rules/syncNotices';
 import { buildShareChange } from '../rules/timetableTransitions';
 import { getTimetable } from '../rules/timetables';
 import { attachErrorToField, ignoreNotFound } from './sync/apiError';
 import { parseInput } from './sync/parseInput';
-
-const acceptInviteSchema = v.object({ code: inviteInputSchema });
 
 const NO_INVITE = { inviteCode: null, inviteExpires: null };
 
@@ -59,7 +56,7 @@ export function createSharing({ apiUrl, engine, records, timetables, clock }) {
      * rejected code is an error on the field `code`.
      */
     async acceptInvite(text) {
-      const { code } = parseInput(acceptInviteSchema, { code: text });
+      const { code } = parseInput(inviteFormSchema, { code: text });
       return engine.acceptInvite(code).catch(attachErrorToField('code'));
     },
 

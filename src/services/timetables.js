@@ -2,16 +2,15 @@
  * Operations on local and shared timetables. Slot operations work offline and resolve once the
  * edit is in storage.
  */
-import { SLOT_FIELDS, changedFields, slotSchemaWith, withEdit } from '@hearthday/protocol';
+import { SLOT_FIELDS, changedFields, withEdit } from '@hearthday/protocol';
 import { getReplica } from '../rules/account';
 import { TIMETABLE_SCHEMAS } from '../rules/schemas/timetables';
 import { buildSaveSlotsChange } from '../rules/slotEdits';
+import { slotFieldsSchema } from '../rules/slotForm';
 import { getSyncNotices } from '../rules/syncNotices';
 import { Refusal } from '../utils/refusal';
 import { ignoreNotFound } from './sync/apiError';
 import { parseInput } from './sync/parseInput';
-
-const slotFieldsSchema = slotSchemaWith({});
 
 const parseTimetableFields = (fields) => parseInput(TIMETABLE_SCHEMAS.timetables.form, fields);
 

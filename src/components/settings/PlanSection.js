@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { clock } from '../../device/clock';
 import { useHousehold, useRecords } from '../../hooks/useHousehold';
 import { useServices } from '../../hooks/useServices';
 import { useZone } from '../../hooks/useToday';
@@ -47,6 +46,7 @@ function FreePlanCard() {
 
 export default function PlanSection() {
   const { t } = useTranslation();
+  const { clock } = useServices();
   const isPlus = useHousehold((household) => hasPlus(household, clock.now()));
   return <Section title={t('plan.title')}>{isPlus ? <PlusPlanCard /> : <FreePlanCard />}</Section>;
 }

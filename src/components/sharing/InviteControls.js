@@ -1,7 +1,6 @@
 import { MAX_MEMBERS } from '@hearthday/protocol';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { clock } from '../../device/clock';
 import { useAction } from '../../hooks/useAction';
 import { useHousehold } from '../../hooks/useHousehold';
 import { useServices } from '../../hooks/useServices';
@@ -17,7 +16,7 @@ import InviteCode from './InviteCode';
 /** The owner's view of the invite to `timetable`: create, replace or revoke it. */
 export default function InviteControls({ timetable }) {
   const { t } = useTranslation();
-  const { sharing } = useServices();
+  const { sharing, clock } = useServices();
   const invite = useHousehold((household) =>
     getActiveInvite(timetable, getServerTime(household, clock.now())),
   );

@@ -3,7 +3,7 @@ import { useForm } from '../../hooks/useForm';
 import { useServices } from '../../hooks/useServices';
 import { formatSlotName } from '../../i18n/slotChanges';
 import { LINKS } from '../../rules/links';
-import { editSlotFormSchema } from '../../rules/slotForm';
+import { slotFieldsSchema } from '../../rules/slotForm';
 import ChoiceField from '../common/fields/ChoiceField';
 import FormScreen from '../common/FormScreen';
 import { getWeekdayOptions } from '../common/weekdayOptions';
@@ -15,7 +15,7 @@ export default function EditSlotForm({ timetable, originalSlot }) {
   const { t } = useTranslation();
   const { timetables } = useServices();
   const form = useForm({
-    schema: editSlotFormSchema,
+    schema: slotFieldsSchema,
     parent: LINKS.timetable(timetable.id),
     initial: originalSlot,
     save: (values) => timetables.updateSlot(originalSlot, values),

@@ -36,7 +36,6 @@ export const sync = {
   you: 'You',
   someone: 'Someone',
   slot: '{{subject}} on {{day}}',
-  times: '{{start}}–{{end}}',
   notSet: 'not set',
   value: '{{field}} {{value}}',
   fields: {
